@@ -1,0 +1,18 @@
+const UNVERIFIABLE_CODES = ['unknown-format', 'unknown-key', 'unreadable'];
+const VERDICTS_BY_SEVERITY = ['sealed', 'unverifiable', 'tampered'];
+
+/** Returns the more severe of two verdicts. A value that is not a verdict counts as `unverifiable`. */
+export function pickWorseVerdict(firstVerdict, secondVerdict) {
+    return VERDICTS_BY_SEVERITY[Math.max(getSeverity(firstVerdict), getSeverity(secondVerdict))];
+}
+
+/** Returns `sealed`, `unverifiable` or `tampered` for a list of `{ code }` problems. */
+export function decideVerdict(problems) {
+    return problems
+        .map((problem) => (UNVERIFIABLE_CODES.includes(problem.code) ? 'unverifiable' : 'tampered'))
+        .reduce(pickWorseVerdict, 'sealed');
+}
+
+function getSeverity(verdict) {
+    return VERDICTS_BY_SEVERITY.indexOf(VERDICTS_BY_SEVERITY.includes(verdict) ? verdict : 'unverifiable');
+}
