@@ -1,0 +1,44 @@
+import { NestFactory } from '@nestjs/core';
+
+import { AppModule } from './app.module.js';
+import { openDatabase } from './database/data-source.js';
+import { ApiErrorFilter } from './http/api-error.filter.js';
+import { createSecurityHeaders } from './http/security-headers.js';
+import { createValidationPipe } from './http/validation.js';
+import { createLogger, createRequestLogger } from './logging.js';
+
+// A 10,000-character note can take 12 bytes per character as JSON escapes.
+const MAX_JSON_BODY_SIZE = '256kb';
+
+/**
+ * Returns the initialized Nest application, not yet listening. injection-tokens.js describes `settings`, `clock`,
+ * `googleKeys` and `purchaseChecker`. `middleware` is Express middleware that runs ahead of the routes.
+ */
+export async function createServer({
+    settings,
+    databaseRole,
+    clock,
+    googleKeys,
+    purchaseChecker,
+    logDestination,
+    middleware = [],
+}) {
+    const logger = createLogger(settings.logLevel, logDestination);
+    const dataSource = await openDatabase({ databaseUrl: settings.databaseUrl, role: databaseRole, logger });
+    const rootModule = AppModule.register({ settings, dataSource, logger, clock, googleKeys, purchaseChecker });
+    const app = await NestFactory.create(rootModule, { logger: false, bodyParser: false, abortOnError: false });
+
+    app.set('trust proxy', settings.trustedProxies);
+    app.set('etag', false);
+    app.use(createRequestLogger(logger), createSecurityHeaders(settings), ...middleware);
+    app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+    app.useGlobalPipes(createValidationPipe());
+    app.useGlobalFilters(new ApiErrorFilter());
+
+    try {
+        return await app.init();
+    } catch (error) {
+        await app.close();
+        throw error;
+    }
+}

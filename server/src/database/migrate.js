@@ -1,0 +1,23 @@
+import { MigrationExecutor } from 'typeorm';
+
+import { StartupError } from '../startup-error.js';
+
+/**
+ * Runs pending migrations, and marks a new database with `role` (`development` or `production`). A database with the
+ * other role is refused and left unchanged, so that test logins and the movable clock never reach real records.
+ */
+export async function migrateDatabase(dataSource, role) {
+    await dataSource.transaction(async (manager) => {
+        // Servers that start together would otherwise run the same migration twice.
+        await manager.query(`SELECT pg_advisory_xact_lock(hashtextextended('migrations', 0))`);
+        await new MigrationExecutor(dataSource, manager.queryRunner).executePendingMigrations();
+
+        await manager.query('INSERT INTO installation (role) VALUES ($1) ON CONFLICT DO NOTHING', [role]);
+        const [installation] = await manager.query('SELECT role FROM installation');
+        if (installation.role !== role) {
+            throw new StartupError(
+                `DATABASE_URL names a ${installation.role} database, which a ${role} server must not use.`,
+            );
+        }
+    });
+}

@@ -1,0 +1,32 @@
+import { EntitySchema } from 'typeorm';
+
+export const Item = new EntitySchema({
+    name: 'Item',
+    tableName: 'items',
+    columns: {
+        id: { type: 'uuid', primary: true },
+        recordId: { type: 'uuid' },
+        position: { type: 'integer' },
+        kind: { type: 'text' },
+        origin: { type: 'text' },
+        text: { type: 'text', nullable: true },
+        storageKey: { type: 'text', nullable: true },
+        mimeType: { type: 'text', nullable: true },
+        bytes: { type: 'bigint', nullable: true },
+        durationSec: { type: 'integer', nullable: true },
+        width: { type: 'integer', nullable: true },
+        height: { type: 'integer', nullable: true },
+        contentHash: { type: 'text', nullable: true },
+        previewKey: { type: 'text', nullable: true },
+        previewHash: { type: 'text', nullable: true },
+        previewWidth: { type: 'integer', nullable: true },
+        previewHeight: { type: 'integer', nullable: true },
+        captureTicketId: { type: 'uuid', nullable: true },
+        serverCapturedAt: { type: 'timestamptz', nullable: true },
+        hashReceivedAt: { type: 'timestamptz', nullable: true },
+        uploadId: { type: 'uuid', nullable: true },
+        uploadState: { type: 'text' },
+        downgradeReason: { type: 'text', nullable: true },
+        failureReason: { type: 'text', nullable: true },
+    },
+});

@@ -1,0 +1,12 @@
+import { LOGGER } from './injection-tokens.js';
+import { createProductionServer } from './production-server.js';
+import { loadEnvironment, parseSettings } from './settings.js';
+import { runEntryPoint } from './startup-error.js';
+
+await runEntryPoint(async () => {
+    const settings = parseSettings(loadEnvironment());
+    const app = await createProductionServer(settings);
+    app.enableShutdownHooks();
+    await app.listen(settings.port, settings.host);
+    app.get(LOGGER).info({ host: settings.host, port: settings.port }, 'listening');
+});

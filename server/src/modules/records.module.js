@@ -1,0 +1,7 @@
+import { Global, Module } from '@nestjs/common';
+
+const providers = [];
+
+@Global()
+@Module({ controllers: [], providers, exports: providers })
+export class RecordsModule {}

@@ -1,0 +1,12 @@
+/** A failure that the operator can fix. Entry points print its message without a stack trace. */
+export class StartupError extends Error {}
+
+/** Runs an entry point's `main` function, and exits with status 1 if it throws. */
+export async function runEntryPoint(main) {
+    try {
+        await main();
+    } catch (error) {
+        console.error(error instanceof StartupError ? error.message : error);
+        process.exit(1);
+    }
+}
