@@ -5,20 +5,13 @@ import { DataSource } from 'typeorm';
 
 import { StartupError } from '../startup-error.js';
 import { migrateDatabase } from './migrate.js';
-import { CaptureTicket } from './schemas/capture-ticket.schema.js';
-import { Item } from './schemas/item.schema.js';
-import { PurgeJob } from './schemas/purge-job.schema.js';
-import { Record } from './schemas/record.schema.js';
-import { Session } from './schemas/session.schema.js';
-import { User } from './schemas/user.schema.js';
-import { ViewReceipt } from './schemas/view-receipt.schema.js';
 
 /** Connects to PostgreSQL, runs pending migrations, and returns the DataSource. See migrateDatabase for `role`. */
 export async function openDatabase({ databaseUrl, role, logger }) {
     const dataSource = new DataSource({
         type: 'postgres',
         url: databaseUrl,
-        entities: [CaptureTicket, Item, PurgeJob, Record, Session, User, ViewReceipt],
+        entities: [path.join(import.meta.dirname, 'schemas', '*.schema.js')],
         migrations: [path.join(import.meta.dirname, 'migrations', '*.js')],
         parseInt8: true,
         installExtensions: false,
