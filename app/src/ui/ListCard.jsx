@@ -1,0 +1,17 @@
+import { Children, Fragment } from 'react';
+
+import { Card, Divider } from './Card.jsx';
+
+/** A Card with a divider between each pair of children. */
+export function ListCard({ children, ...cardProps }) {
+    return (
+        <Card isPadded={false} {...cardProps}>
+            {Children.toArray(children).map((row, index) => (
+                <Fragment key={row.key}>
+                    {index > 0 && <Divider />}
+                    {row}
+                </Fragment>
+            ))}
+        </Card>
+    );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Text } from './Text.jsx';
+import { SHAPE, useColors } from './theme.js';
+
+export function SwitchRow({ label, hint, value, isDisabled = false, onValueChange }) {
+    const colors = useColors();
+    return (
+        <View style={styles.row}>
+            <View style={styles.labels}>
+                <Text variant="bodyStrong">{label}</Text>
+                {Boolean(hint) && (
+                    <Text variant="caption" color="secondaryText">
+                        {hint}
+                    </Text>
+                )}
+            </View>
+            <Switch
+                accessibilityLabel={label}
+                value={value}
+                disabled={isDisabled}
+                hitSlop={12}
+                trackColor={{ false: colors.outline, true: colors.brand }}
+                ios_backgroundColor={colors.outline}
+                thumbColor={colors.onBanner}
+                activeThumbColor={colors.onBanner}
+                onValueChange={onValueChange}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { minHeight: SHAPE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 12 },
+    labels: { flex: 1 },
+});

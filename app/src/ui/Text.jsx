@@ -1,0 +1,18 @@
+import { Text as NativeText } from 'react-native';
+
+import { TEXT_VARIANTS, useColors } from './theme.js';
+
+// Titles start large, so they scale less than body text, as in the platforms' own type scales.
+const MAX_FONT_SCALES = { display: 1.4, title: 1.6 };
+
+/** `variant` is a key of TEXT_VARIANTS and `color` is the name of a theme colour. */
+export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...textProps }) {
+    const colors = useColors();
+    return (
+        <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+            style={[TEXT_VARIANTS[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+            {...textProps}
+        />
+    );
+}
