@@ -12,6 +12,7 @@ export * from './seal/check-record.js';
 export * from './seal/documents.js';
 export * from './seal/slug.js';
 export * from './seal/verdict.js';
+export * from './search.js';
 export * from './units.js';
 export * from './wording/item-wording.js';
 export * from './wording/seal-wording.js';

@@ -1,0 +1,94 @@
+import { sealTestRecord } from '@waxmark/test/support/sealed-record.js';
+import { describe, expect, it } from 'vitest';
+
+import { applyItemHashes, checkOpenReply, hashText } from '../index.js';
+
+const record = sealTestRecord({
+    title: 'Pallet 4471',
+    items: [
+        { kind: 'photo', content: 'pallet', capturedAt: '2027-01-07T14:02:11.000Z' },
+        { kind: 'note', content: 'Left at door 3.' },
+    ],
+});
+const photoReply = { position: 0, text: null, url: '/original', previewUrl: '/preview' };
+const noteReply = { position: 1, text: 'Left at door 3.', url: null, previewUrl: null };
+
+function checkReply(overrides, trustedKeys = record.trustedKeys) {
+    const reply = { verdict: 'sealed', problems: [], seal: record.seal, items: [photoReply, noteReply], ...overrides };
+    return checkOpenReply({ slug: record.slug, reply, trustedKeys });
+}
+
+describe('checkOpenReply', () => {
+    it('accepts a faithful reply', () => {
+        expect(checkReply({})).toMatchObject({ verdict: 'sealed', problems: [], items: [photoReply, noteReply] });
+    });
+
+    it('takes labels from the sealed documents, not from the reply', () => {
+        const { items } = checkReply({ items: [photoReply, { ...noteReply, origin: 'live' }] });
+
+        expect(items.map((item) => item.origin)).toEqual(['live', 'attached']);
+    });
+
+    it('withholds a note that was swapped in transit', () => {
+        const result = checkReply({ items: [photoReply, { ...noteReply, text: 'Left at door 4.' }] });
+
+        expect(result.verdict).toBe('tampered');
+        expect(result.items[1]).toMatchObject({ problem: 'item-changed', text: null });
+    });
+
+    it('reports a position left out of a sealed reply', () => {
+        expect(checkReply({ items: [noteReply] }).problems).toEqual([{ code: 'item-missing', position: 0 }]);
+    });
+
+    it('reports a preview left out of a sealed reply', () => {
+        const { problems } = checkReply({ items: [{ ...photoReply, previewUrl: null }, noteReply] });
+
+        expect(problems).toEqual([{ code: 'preview-changed', position: 0 }]);
+    });
+
+    it('shows nothing of another record’s reply', () => {
+        const { seal } = sealTestRecord({ title: 'Other', items: [{ kind: 'note', content: 'Other' }] });
+
+        expect(checkReply({ seal })).toEqual({
+            verdict: 'tampered',
+            problems: [{ code: 'link-mismatch' }],
+            sealed: null,
+            items: [],
+        });
+    });
+
+    it('keeps the server’s worse verdict', () => {
+        expect(checkReply({ verdict: 'tampered', problems: [{ code: 'title-changed' }] }).verdict).toBe('tampered');
+    });
+
+    it('does not call a file that the server could not read tampered', () => {
+        const result = checkReply({
+            verdict: 'unverifiable',
+            problems: [{ code: 'unreadable', position: 0 }],
+            items: [noteReply],
+        });
+
+        expect(result.verdict).toBe('unverifiable');
+    });
+
+    it('is unverifiable under a key that is not trusted', () => {
+        expect(checkReply({}, []).verdict).toBe('unverifiable');
+    });
+
+    it('is unverifiable when the reply has no known verdict', () => {
+        expect(checkReply({ verdict: 'fine' }).verdict).toBe('unverifiable');
+    });
+});
+
+describe('applyItemHashes', () => {
+    it('stays sealed when an original matches', () => {
+        expect(applyItemHashes(checkReply({}), 0, { computedHash: hashText('pallet') }).verdict).toBe('sealed');
+    });
+
+    it('withholds a photo whose preview differs', () => {
+        const result = applyItemHashes(checkReply({}), 0, { computedPreviewHash: hashText('other') });
+
+        expect(result.verdict).toBe('tampered');
+        expect(result.items[0]).toMatchObject({ problem: 'preview-changed', url: null, previewUrl: null });
+    });
+});
