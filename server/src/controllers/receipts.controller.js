@@ -1,0 +1,34 @@
+import { Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { z } from 'zod';
+
+import { cursorSchema } from '../database/pagination.js';
+import { CurrentUser } from '../http/session.guard.js';
+import { Arguments, IdParam } from '../http/validation.js';
+import { ReceiptsService } from '../services/receipts.service.js';
+
+const listQuerySchema = z.object({
+    cursor: cursorSchema,
+    passwordOk: z
+        .enum(['true', 'false', ''], 'passwordOk must be true or false.')
+        .transform((text) => (text === '' ? undefined : text === 'true'))
+        .optional(),
+});
+
+@Controller()
+@Dependencies(ReceiptsService)
+export class ReceiptsController {
+    constructor(receipts) {
+        this.receipts = receipts;
+    }
+
+    @Get('records/:id/receipts')
+    @Arguments(CurrentUser(), IdParam('record'), Query({ schema: listQuerySchema }))
+    async listReceipts(user, id, query) {
+        const { rows, nextCursor, openCount, wrongPasswordCount } = await this.receipts.listReceipts(user, id, query);
+        return { receipts: rows.map(buildReceiptReply), nextCursor, openCount, wrongPasswordCount };
+    }
+}
+
+function buildReceiptReply({ id, recordId, openedAt, country, userAgentFamily, passwordOk }) {
+    return { id, recordId, openedAt, country, userAgentFamily, passwordOk };
+}

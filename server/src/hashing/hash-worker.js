@@ -1,0 +1,48 @@
+// The worker-thread entry point of HashingPool.
+import { createHash } from 'node:crypto';
+import { workerData } from 'node:worker_threads';
+
+import { HASH_MISSING, HASH_UNREADABLE } from '@waxmark/core';
+
+import { createStore } from '../storage/create-store.js';
+import { ObjectMissingError } from '../storage/store-errors.js';
+import { PassState } from './pass-state.js';
+
+// A task claims no further object after this time, so that queued passes take turns with a long one.
+const TIME_SLICE_MS = 25;
+
+const store = await createStore(workerData.storeSettings);
+
+/** Claims and hashes objects of `keys` for one time slice. Returns `[{ index, result }]`. */
+export default async function hashClaimedObjects({ keys, stateArrays }) {
+    const state = new PassState(stateArrays);
+    const deadline = performance.now() + TIME_SLICE_MS;
+    const entries = [];
+    do {
+        const index = state.claimIndex();
+        if (index === null) {
+            break;
+        }
+        entries.push({ index, result: await hashObject(keys[index], index, state) });
+        state.markDone(index);
+    } while (performance.now() < deadline);
+    return entries;
+}
+
+async function hashObject(key, index, state) {
+    const hasher = createHash('sha256');
+    try {
+        const { bytes, version } = await store.scanObject(key, (chunk) => {
+            if (state.isAborted()) {
+                throw new Error('The hashing pass was aborted.');
+            }
+            hasher.update(chunk);
+            state.addHashedBytes(index, chunk.length);
+        });
+        return { hash: hasher.digest('hex'), version, bytes };
+    } catch (error) {
+        return error instanceof ObjectMissingError
+            ? { hash: HASH_MISSING }
+            : { hash: HASH_UNREADABLE, errorCode: error.code ?? error.name };
+    }
+}
