@@ -1,0 +1,175 @@
+import { closeSync, constants, createWriteStream, fstatSync, openSync } from 'node:fs';
+import { mkdir, open, opendir, rename, stat, truncate, unlink, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import { ignoreErrorCode, syncPath } from './file-system.js';
+import { scanFileSync } from './scan-file.js';
+import { ObjectChangedError, ObjectMissingError } from './store-errors.js';
+
+// Without O_NONBLOCK, opening a named pipe that has replaced an object would block forever.
+const READ_FLAGS = constants.O_RDONLY | constants.O_NONBLOCK;
+const APPEND_OPTIONS = { flags: constants.O_WRONLY | constants.O_CREAT, highWaterMark: 1024 * 1024, flush: true };
+
+/** Keeps each object as one plain file, at its key below `directory`. */
+export class DirectoryStore {
+    constructor(directory) {
+        this.directory = directory;
+    }
+
+    /** The only method that creates `directory`, so that no write can recreate it on a disk that is not mounted. */
+    async initialize() {
+        await mkdir(this.directory, { recursive: true, mode: 0o700 });
+    }
+
+    async scanObject(key, onChunk, { signal } = {}) {
+        let fileDescriptor;
+        try {
+            fileDescriptor = openSync(this.#getPath(key), READ_FLAGS);
+        } catch (error) {
+            throw convertOpenError(error, key);
+        }
+        try {
+            // Read before the content, so that a write during the scan invalidates this version.
+            const version = getFileVersion(fstatSync(fileDescriptor, { bigint: true }), key);
+            return { bytes: scanFileSync(fileDescriptor, onChunk, signal), version };
+        } finally {
+            closeSync(fileDescriptor);
+        }
+    }
+
+    async openObject(key, { version: expectedVersion, start, end } = {}) {
+        const handle = await open(this.#getPath(key), READ_FLAGS).catch((error) => {
+            throw convertOpenError(error, key);
+        });
+        try {
+            const stats = await handle.stat({ bigint: true });
+            const version = getFileVersion(stats, key);
+            if (expectedVersion && version !== expectedVersion) {
+                throw new ObjectChangedError(key);
+            }
+            return { stream: handle.createReadStream({ start, end }), bytes: Number(stats.size), version };
+        } catch (error) {
+            await handle.close();
+            throw error;
+        }
+    }
+
+    async putObject(key, content) {
+        await this.#createParentDirectories(key);
+        await writeFile(this.#getPath(key), content, { flush: true });
+        await this.#syncParentDirectory(key);
+    }
+
+    listObjects() {
+        return this.#listDirectory('');
+    }
+
+    async getUploadOffset(keys) {
+        const file = await this.#findUploadFile(keys);
+        if (!file) {
+            return 0;
+        }
+        // A killed server leaves bytes that were written but not flushed, and reporting them acknowledges them.
+        await Promise.all([syncPath(this.#getPath(file.key)), this.#syncParentDirectory(file.key)]);
+        return file.bytes;
+    }
+
+    async appendUpload({ stagingKey }, offset, source) {
+        const filePath = this.#getPath(stagingKey);
+        await this.#createParentDirectories(stagingKey);
+        const destination = createWriteStream(filePath, { ...APPEND_OPTIONS, start: offset });
+        try {
+            await pipeline(source, destination);
+        } catch (error) {
+            // After a failed write or flush, the file's length can include bytes that never reached the disk.
+            await ignoreErrorCode('ENOENT', truncate(filePath, offset));
+            throw error;
+        }
+        await this.#syncParentDirectory(stagingKey);
+        return offset + destination.bytesWritten;
+    }
+
+    async withUploadFile(keys, action) {
+        const file = await this.#findUploadFile(keys);
+        if (!file) {
+            throw new ObjectMissingError(keys.stagingKey);
+        }
+        return action(this.#getPath(file.key));
+    }
+
+    async commitUpload({ storageKey }, filePath) {
+        await this.#createParentDirectories(storageKey);
+        await rename(filePath, this.#getPath(storageKey));
+        await this.#syncParentDirectory(storageKey);
+    }
+
+    async deleteUpload({ stagingKey, storageKey, previewKey }) {
+        for (const key of [stagingKey, storageKey, previewKey]) {
+            await ignoreErrorCode('ENOENT', this.#deleteFile(key));
+        }
+    }
+
+    close() {}
+
+    #getPath(key) {
+        const filePath = path.join(this.directory, key);
+        if (path.relative(this.directory, filePath).startsWith('..')) {
+            throw new ObjectMissingError(key);
+        }
+        return filePath;
+    }
+
+    /** The file is at `storageKey` if a server stopped between commitUpload and its database commit. */
+    async #findUploadFile({ stagingKey, storageKey }) {
+        for (const key of [storageKey, stagingKey]) {
+            const stats = await ignoreErrorCode('ENOENT', stat(this.#getPath(key)));
+            if (stats) {
+                return { key, bytes: stats.size };
+            }
+        }
+        return null;
+    }
+
+    async #deleteFile(key) {
+        await unlink(this.#getPath(key));
+        await this.#syncParentDirectory(key);
+    }
+
+    async #createParentDirectories(key) {
+        const parentKey = path.posix.dirname(key);
+        if (parentKey === '.' || (await ignoreErrorCode('ENOENT', stat(this.#getPath(parentKey))))) {
+            return;
+        }
+        await this.#createParentDirectories(parentKey);
+        await ignoreErrorCode('EEXIST', mkdir(this.#getPath(parentKey)));
+        await this.#syncParentDirectory(parentKey);
+    }
+
+    #syncParentDirectory(key) {
+        return syncPath(path.dirname(this.#getPath(key)));
+    }
+
+    async *#listDirectory(directoryKey) {
+        for await (const entry of await opendir(this.#getPath(directoryKey))) {
+            const key = path.posix.join(directoryKey, entry.name);
+            if (!entry.isDirectory()) {
+                yield key;
+            } else if (key !== 'lost+found') {
+                yield* this.#listDirectory(key);
+            }
+        }
+    }
+}
+
+function convertOpenError(error, key) {
+    return error.code === 'ENOENT' ? new ObjectMissingError(key) : error;
+}
+
+/** Unlike the modification time, ctime cannot be set back by whoever edits the file. */
+function getFileVersion(stats, key) {
+    if (!stats.isFile()) {
+        throw new Error(`The object with key=${key} is not a regular file.`);
+    }
+    return `${stats.ino}-${stats.ctimeNs}-${stats.size}`;
+}

@@ -1,0 +1,2 @@
+/** The result of createStore. */
+export const STORE = Symbol('store');
