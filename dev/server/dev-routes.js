@@ -1,29 +1,65 @@
-import { randomUUID } from 'node:crypto';
-
 import { DAY_MS, SECOND_MS } from '@waxmark/core';
-import { User } from '@waxmark/server/src/database/schemas/user.schema.js';
-import { SessionsService } from '@waxmark/server/src/services/sessions.service.js';
+import { emailSchema } from '@waxmark/core/inputs';
+import { mapUserReply } from '@waxmark/server/src/controllers/user-reply.js';
+import { ApiError } from '@waxmark/server/src/http/api-error.js';
+import { idSchema } from '@waxmark/server/src/http/validation.js';
+import { JobRunnerService } from '@waxmark/server/src/jobs/job-runner.service.js';
 import express from 'express';
-import { DataSource } from 'typeorm';
+import { z } from 'zod';
 
-export function createDevRoutes({ getApp, clock }) {
+import { createDevUser, setUserTier } from './dev-users.js';
+import { requireLocalRequest } from './local-only.js';
+
+const MAX_ADVANCE_SEC = (100 * 365 * DAY_MS) / SECOND_MS;
+
+const tierSchema = z.enum(['free', 'pro']);
+const newUserSchema = z.object({ tier: tierSchema.default('free') });
+const tierChangeSchema = z.object({ id: idSchema, tier: tierSchema });
+const clockSchema = z.object({ advanceSec: z.number().min(0).max(MAX_ADVANCE_SEC) });
+const googleAccountSchema = z.object({
+    email: emailSchema,
+    name: z.string().optional(),
+    sub: z.string().optional(),
+    emailVerified: z.boolean().default(true),
+});
+
+/** Returns the router of the /dev routes. `getApp` returns the Nest application, which is created after the router. */
+export function createDevRoutes({ getApp, clock, inbox, localGoogle }) {
     const router = express.Router();
-    router.use('/dev', express.json());
+    router.use('/dev', requireLocalRequest, express.json());
+
     router.post('/dev/users', async (request, response) => {
-        const id = randomUUID();
-        const { tier } = request.body;
-        const user = { id, authUid: id, displayName: '', email: `${id}@example.com`, tier, createdAt: clock.now() };
-        await getApp().get(DataSource).manager.insert(User, user);
-        response.json({
-            user,
-            token: await getApp()
-                .get(SessionsService)
-                .createSession(id, 36_500 * DAY_MS),
-        });
+        const { token, user } = await createDevUser(getApp(), parseInput(newUserSchema, request.body));
+        response.json({ token, user: mapUserReply(user) });
     });
-    router.post('/dev/clock', (request, response) => {
-        clock.advanceTime(request.body.advanceSec * SECOND_MS);
+
+    router.post('/dev/users/:id/tier', async (request, response) => {
+        const { id, tier } = parseInput(tierChangeSchema, { ...request.body, id: request.params.id });
+        response.json({ user: mapUserReply(await setUserTier(getApp(), id, tier)) });
+    });
+
+    router.post('/dev/clock', async (request, response) => {
+        clock.advanceTime(parseInput(clockSchema, request.body).advanceSec * SECOND_MS);
+        await getApp().get(JobRunnerService).runDueJobs();
         response.json({ now: clock.now() });
     });
+
+    router.get('/dev/mail', (request, response) => {
+        response.json(inbox.mails.map(({ to, subject, text }) => ({ to, subject, text })));
+    });
+
+    router.post('/dev/google/id-tokens', async (request, response) => {
+        const { emailVerified, ...claims } = parseInput(googleAccountSchema, request.body);
+        response.json({ idToken: await localGoogle.signIdToken({ ...claims, email_verified: emailVerified }) });
+    });
+
     return router;
+}
+
+function parseInput(schema, input = {}) {
+    const { data, error } = schema.safeParse(input);
+    if (error) {
+        throw new ApiError(400, 'invalid-input', z.prettifyError(error));
+    }
+    return data;
 }

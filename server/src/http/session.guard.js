@@ -1,25 +1,31 @@
-import { createParamDecorator, Dependencies, Injectable, SetMetadata } from '@nestjs/common';
+import { applyDecorators, createParamDecorator, Dependencies, Injectable, SetMetadata } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { ApiSecurity } from '@nestjs/swagger';
 
+import { BillingService } from '../services/billing.service.js';
 import { SessionsService } from '../services/sessions.service.js';
-import { ApiError } from './api-error.js';
+import { SignInError } from '../services/sign-in-error.js';
 
 const IS_PUBLIC = Symbol('isPublic');
 
 /** Exempts a route or a controller from the bearer token that every other route requires. */
 export function Public() {
-    return SetMetadata(IS_PUBLIC, true);
+    // In OpenAPI, an empty security requirement means that no credential is needed.
+    return applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSecurity({}));
 }
 
 /** The signed-in user's row. Its `tier` is the tier in force now. */
 export const CurrentUser = createParamDecorator((data, context) => context.switchToHttp().getRequest().user);
 
+export const BearerToken = createParamDecorator((data, context) => getBearerToken(context.switchToHttp().getRequest()));
+
 @Injectable()
-@Dependencies(Reflector, SessionsService)
+@Dependencies(Reflector, SessionsService, BillingService)
 export class SessionGuard {
-    constructor(reflector, sessions) {
+    constructor(reflector, sessions, billing) {
         this.reflector = reflector;
         this.sessions = sessions;
+        this.billing = billing;
     }
 
     async canActivate(context) {
@@ -27,11 +33,16 @@ export class SessionGuard {
             return true;
         }
         const request = context.switchToHttp().getRequest();
-        const token = /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
-        request.user = token && (await this.sessions.findUserByToken(token));
-        if (!request.user) {
-            throw new ApiError(401, 'unauthorized', 'Sign-in failed, try again');
+        const token = getBearerToken(request);
+        const user = token && (await this.sessions.resumeSession(token));
+        if (!user) {
+            throw new SignInError('unauthorized');
         }
+        request.user = await this.billing.refreshTier(user);
         return true;
     }
+}
+
+function getBearerToken(request) {
+    return /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
 }

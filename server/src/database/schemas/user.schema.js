@@ -11,6 +11,7 @@ export const User = new EntitySchema({
         passwordHash: { type: 'text', nullable: true },
         tier: { type: 'text' },
         proExpiresAt: { type: 'timestamptz', nullable: true },
+        remindedAt: { type: 'timestamptz', nullable: true },
         createdAt: { type: 'timestamptz' },
     },
 });

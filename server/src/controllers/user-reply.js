@@ -1,0 +1,3 @@
+export function mapUserReply({ id, displayName, email, tier, proExpiresAt, createdAt }) {
+    return { id, displayName, email, tier, proExpiresAt, createdAt };
+}

@@ -1,0 +1,78 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { DAY_MS, EXPIRY_REMINDER_MS } from '@waxmark/core';
+import { DataSource } from 'typeorm';
+
+import { User } from '../database/schemas/user.schema.js';
+import { CLOCK, LOGGER } from '../injection-tokens.js';
+import { MailerService } from '../mail/mailer.service.js';
+import { createExpiryReminderMessage } from '../mail/messages.js';
+
+const MAX_LISTED_RECORDS = 50;
+
+// Links that expire after $1 and no later than $2. A link whose expiry has moved since its reminder is due again.
+const IS_REMINDER_DUE = `status = 'published' AND "expiresAt" > $1 AND "expiresAt" <= $2
+    AND "remindedExpiresAt" IS DISTINCT FROM "expiresAt"`;
+
+/** Mails each owner about the links that expire within seven days, in at most one message a day. */
+@Injectable()
+@Dependencies(DataSource, MailerService, CLOCK, LOGGER)
+export class ExpiryRemindersService {
+    constructor(dataSource, mailer, clock, logger) {
+        this.dataSource = dataSource;
+        this.mailer = mailer;
+        this.clock = clock;
+        this.logger = logger;
+    }
+
+    /** Rejects if the SMTP server fails, which leaves the remaining reminders due. */
+    async sendDueReminders({ signal }) {
+        const now = this.clock.now();
+        const period = [now, new Date(now.getTime() + EXPIRY_REMINDER_MS)];
+        const owners = await this.dataSource.query(
+            `SELECT id, email, tier FROM users
+             WHERE id IN (SELECT "ownerId" FROM records WHERE ${IS_REMINDER_DUE})
+                AND ("remindedAt" IS NULL OR "remindedAt" <= $3)`,
+            [...period, new Date(now.getTime() - DAY_MS)],
+        );
+        for (const owner of owners) {
+            if (signal.aborted) {
+                return;
+            }
+            const records = await this.dataSource.query(
+                `SELECT id, title, "expiresAt", branding FROM records
+                 WHERE ${IS_REMINDER_DUE} AND "ownerId" = $3 ORDER BY "expiresAt", id`,
+                [...period, owner.id],
+            );
+            if (records.length > 0) {
+                await this.#remindOwner(owner, records);
+            }
+        }
+    }
+
+    async #remindOwner(owner, records) {
+        const message = createExpiryReminderMessage({
+            records: records.slice(0, MAX_LISTED_RECORDS),
+            totalCount: records.length,
+            canExtend: owner.tier === 'free' && records.some((record) => record.branding),
+        });
+        try {
+            await this.mailer.sendMail(owner.email, message);
+            await this.#markAsReminded(records);
+        } catch (error) {
+            if (error.command !== 'RCPT TO') {
+                throw error;
+            }
+            // One rejected recipient must not block the other owners. It is tried again after a day.
+            this.logger.warn({ err: error, userId: owner.id }, 'reminder recipient rejected');
+        }
+        await this.dataSource.manager.update(User, owner.id, { remindedAt: this.clock.now() });
+    }
+
+    async #markAsReminded(records) {
+        await this.dataSource.query(
+            `UPDATE records SET "remindedExpiresAt" = reminded."expiresAt"
+             FROM unnest($1::uuid[], $2::timestamptz[]) AS reminded (id, "expiresAt") WHERE records.id = reminded.id`,
+            [records.map((record) => record.id), records.map((record) => record.expiresAt)],
+        );
+    }
+}
