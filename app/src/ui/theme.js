@@ -24,6 +24,7 @@ export const TEXT_VARIANTS = {
     body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
     bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
     caption: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+    footnote: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 17 },
     label: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 20 },
     badge: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
     overline: {

@@ -1,0 +1,23 @@
+import { Component } from 'react';
+
+import { ErrorScreen } from './ErrorScreen.jsx';
+
+/** Shows the error screen when `children` throw during rendering. React offers this only to class components. */
+export class ErrorBoundary extends Component {
+    state = { hasError: false };
+
+    static getDerivedStateFromError() {
+        return { hasError: true };
+    }
+
+    componentDidCatch(error) {
+        this.props.onError(error);
+    }
+
+    render() {
+        if (this.state.hasError) {
+            return <ErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+        }
+        return this.props.children;
+    }
+}

@@ -1,0 +1,47 @@
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
+import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
+import { faInfinity } from '@fortawesome/free-solid-svg-icons/faInfinity';
+import { faLayerGroup } from '@fortawesome/free-solid-svg-icons/faLayerGroup';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faMicrophone } from '@fortawesome/free-solid-svg-icons/faMicrophone';
+import { faVideo } from '@fortawesome/free-solid-svg-icons/faVideo';
+import { formatBytes, formatDurationInWords, LIMITS } from '@waxmark/core';
+import { View } from 'react-native';
+
+import { Card } from '../../ui/Card.jsx';
+import { Icon } from '../../ui/Icon.jsx';
+import { Text } from '../../ui/Text.jsx';
+import { createThemedStyles } from '../../ui/theme.js';
+
+const { maxVideoSec, maxVoiceSec, maxItems, maxBytesPerItem } = LIMITS.pro;
+
+const FEATURES = [
+    { icon: faVideo, label: `Video walkthroughs up to ${formatDurationInWords(maxVideoSec)}` },
+    { icon: faInfinity, label: 'Permanent links' },
+    { icon: faLock, label: 'Password-protected links' },
+    { icon: faEye, label: 'View receipts for every open' },
+    { icon: faMicrophone, label: `Voice notes up to ${formatDurationInWords(maxVoiceSec)}` },
+    { icon: faLayerGroup, label: `${maxItems} items a record, ${formatBytes(maxBytesPerItem)} each` },
+    { icon: faEyeSlash, label: 'No Waxmark branding' },
+];
+
+export function ProFeatures() {
+    const styles = useStyles();
+    return (
+        <Card role="list" style={styles.card}>
+            {FEATURES.map(({ icon, label }) => (
+                <View key={label} role="listitem" style={styles.feature}>
+                    <Icon icon={icon} size={16} color="brand" style={styles.icon} />
+                    <Text style={styles.label}>{label}</Text>
+                </View>
+            ))}
+        </Card>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    card: { gap: 10, padding: 14 },
+    feature: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+    icon: { padding: 8, borderRadius: 10, backgroundColor: colors.brandTint },
+    label: { flex: 1, fontSize: 15, lineHeight: 20 },
+}));

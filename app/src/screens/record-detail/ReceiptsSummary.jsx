@@ -1,0 +1,97 @@
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@waxmark/core';
+import { StyleSheet } from 'react-native';
+
+import { useSession } from '../../state/index.js';
+import { ListCard } from '../../ui/ListCard.jsx';
+import { ListRow } from '../../ui/ListRow.jsx';
+import { Section } from '../../ui/Section.jsx';
+import { Spinner } from '../../ui/Spinner.jsx';
+import { Text } from '../../ui/Text.jsx';
+import { CountryCredit, ReceiptRow } from './ReceiptRow.jsx';
+
+const LATEST_RECEIPT_COUNT = 3;
+
+/** The latest opens of a link, leading to the full lists. `opens` is what useReceipts returns. */
+export function ReceiptsSummary({ recordId, opens }) {
+    const navigation = useNavigation();
+    const { tier } = useSession();
+
+    if (tier === 'free' || opens.isLoading || opens.error) {
+        return (
+            <Section title="View receipts">
+                <ListCard>
+                    <UnavailableReceipts tier={tier} opens={opens} />
+                </ListCard>
+            </Section>
+        );
+    }
+
+    const { openCount, wrongPasswordCount } = opens;
+    const latestReceipts = opens.receipts.slice(0, LATEST_RECEIPT_COUNT);
+    return (
+        <Section title={openCount === 0 ? 'Not opened yet' : `Opened ${formatCount(openCount, 'time')}`}>
+            <ListCard>
+                {openCount === 0 && (
+                    <Text variant="caption" color="secondaryText" style={styles.placeholder}>
+                        Each time someone opens the link, it is listed here.
+                    </Text>
+                )}
+                {latestReceipts.map((receipt) => (
+                    <ReceiptRow key={receipt.id} receipt={receipt} />
+                ))}
+                {openCount > LATEST_RECEIPT_COUNT && (
+                    <ListRow
+                        icon={faEye}
+                        label={`See all ${openCount} opens`}
+                        trailingIcon={faChevronRight}
+                        onPress={() => navigation.navigate('Receipts', { recordId, passwordOk: true })}
+                    />
+                )}
+                {wrongPasswordCount > 0 && (
+                    <ListRow
+                        icon={faLock}
+                        label={formatCount(wrongPasswordCount, 'wrong password')}
+                        trailingIcon={faChevronRight}
+                        onPress={() => navigation.navigate('Receipts', { recordId, passwordOk: false })}
+                    />
+                )}
+            </ListCard>
+            <CountryCredit receipts={latestReceipts} />
+        </Section>
+    );
+}
+
+function UnavailableReceipts({ tier, opens }) {
+    const navigation = useNavigation();
+    if (tier === 'free') {
+        return (
+            <ListRow
+                icon={faEye}
+                label="See when it was opened"
+                hint="With Pro, earlier opens too"
+                trailingIcon={faChevronRight}
+                onPress={() => navigation.navigate('Paywall')}
+            />
+        );
+    }
+    if (opens.error) {
+        return (
+            <ListRow
+                icon={faRotateRight}
+                label="Load receipts again"
+                hint="They couldn’t be loaded just now"
+                onPress={() => opens.refresh()}
+            />
+        );
+    }
+    return <Spinner label="Loading receipts" style={styles.placeholder} />;
+}
+
+const styles = StyleSheet.create({
+    placeholder: { padding: 16 },
+});

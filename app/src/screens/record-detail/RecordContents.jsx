@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount, formatUtcDateTime } from '@waxmark/core';
+import { StyleSheet, View } from 'react-native';
+
+import { useReceipts, useRecordCheck } from '../../state/index.js';
+import { Card } from '../../ui/Card.jsx';
+import { LinkCard } from '../../ui/LinkCard.jsx';
+import { ScreenList } from '../../ui/ScreenList.jsx';
+import { Section } from '../../ui/Section.jsx';
+import { SkeletonRows } from '../../ui/SkeletonRows.jsx';
+import { Text } from '../../ui/Text.jsx';
+import { CheckedItem } from './CheckedItem.jsx';
+import { CheckNotice } from './CheckNotice.jsx';
+import { ExpiredLinkCard } from './ExpiredLinkCard.jsx';
+import { ExportSection } from './ExportSection.jsx';
+import { ReceiptsSummary } from './ReceiptsSummary.jsx';
+
+const MAX_SKELETON_ROW_COUNT = 3;
+
+/** A published or expired `record` with a fresh check of it. Items come only from that check. */
+export function RecordContents({ record, onRefresh }) {
+    const navigation = useNavigation();
+    const check = useRecordCheck(record.id);
+    const opens = useReceipts(record.id, { passwordOk: true });
+    const { result, isChecking } = check;
+    const verdict = isChecking ? 'checking' : (result?.verdict ?? 'unverifiable');
+    const items = result?.items ?? [];
+
+    // The record's row can be altered on the server, so the sealed documents take precedence once they are verified.
+    const { title, sealHash, sealedAt } = result?.sealed ?? record;
+
+    function openItem(item) {
+        const intactItems = items.filter(({ problem }) => problem === null);
+        navigation.navigate('Item', { items: intactItems, index: intactItems.indexOf(item) });
+    }
+
+    const header = (
+        <View style={styles.header}>
+            <View>
+                <Text variant="title" role="heading">
+                    {title}
+                </Text>
+                <Text variant="caption" color="secondaryText">
+                    Published {formatUtcDateTime(sealedAt)}
+                </Text>
+            </View>
+            {record.status === 'expired' ? (
+                <ExpiredLinkCard record={record} verdict={verdict} sealHash={sealHash} />
+            ) : (
+                <LinkCard {...record} title={title} verdict={verdict} sealHash={sealHash} />
+            )}
+            <CheckNotice verdict={verdict} check={check} />
+            <ReceiptsSummary recordId={record.id} opens={opens} />
+            <ExportSection recordId={record.id} isSealed={verdict === 'sealed'} />
+            <Section title={formatCount(result?.sealed ? items.length : record.itemCount, 'item')} />
+        </View>
+    );
+
+    return (
+        <ScreenList
+            data={items}
+            keyExtractor={(item) => String(item.position)}
+            renderItem={({ item }) => <CheckedItem item={item} onPress={() => openItem(item)} />}
+            ListHeaderComponent={header}
+            ListEmptyComponent={<UncheckedItems verdict={verdict} itemCount={record.itemCount} />}
+            onRefresh={() => Promise.all([onRefresh(), check.recheck(), opens.refresh()])}
+        />
+    );
+}
+
+function UncheckedItems({ verdict, itemCount }) {
+    if (verdict === 'checking') {
+        return <SkeletonRows label="Checking the items" rowCount={Math.min(itemCount, MAX_SKELETON_ROW_COUNT)} />;
+    }
+    return (
+        <Card>
+            <Text variant="caption" color="secondaryText">
+                {verdict === 'tampered'
+                    ? 'No item is shown, because the seal itself can’t be trusted.'
+                    : 'The items appear once the record has been checked.'}
+            </Text>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: 16 },
+});
