@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../Card.jsx';
+import { Text } from '../Text.jsx';
+import { Touchable } from '../Touchable.jsx';
+import { describeCaptureTime, describeKind, describeOrigin, getNoteExcerpt } from './item-text.js';
+import { ItemThumbnail } from './ItemThumbnail.jsx';
+import { OriginLabel } from './OriginLabel.jsx';
+
+/**
+ * The card of the item at `index`. `status` is text that follows the item's kind, and `children` go below it.
+ * Controls belong in `trailing` or `footer`, because a screen reader cannot reach a button inside the row's own.
+ */
+export function ItemRow({ item, index, status, trailing, footer, style, onPress, children }) {
+    const kindText = describeKind(item);
+    const captureTime = describeCaptureTime(item);
+    const excerpt = getNoteExcerpt(item);
+    const nameParts = [`Item ${index + 1}`, kindText, describeOrigin(item.origin), captureTime, status, excerpt];
+    return (
+        <Card isPadded={false} style={style}>
+            <View style={styles.row}>
+                <Touchable
+                    aria-label={nameParts.filter(Boolean).join(', ')}
+                    style={[styles.button, !trailing && styles.fullWidthButton]}
+                    onPress={onPress}
+                >
+                    <ItemThumbnail kind={item.kind} source={item.thumbnailSource} size={68} />
+                    <View style={styles.summary}>
+                        <OriginLabel origin={item.origin} />
+                        {Boolean(captureTime) && <Text variant="mono">{captureTime.replace(' UTC', '\u00A0UTC')}</Text>}
+                        {Boolean(excerpt) && (
+                            <Text variant="caption" numberOfLines={2}>
+                                {excerpt}
+                            </Text>
+                        )}
+                        <Text variant="caption" color="secondaryText">
+                            {status ? `${kindText} · ${status}` : kindText}
+                        </Text>
+                        {children}
+                    </View>
+                </Touchable>
+                {trailing}
+            </View>
+            {footer}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center' },
+    button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10, paddingLeft: 10 },
+    fullWidthButton: { paddingRight: 10 },
+    summary: { flex: 1, gap: 3 },
+});
