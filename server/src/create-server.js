@@ -3,6 +3,7 @@ import { NestFactory } from '@nestjs/core';
 import { AppModule } from './app.module.js';
 import { openDatabase } from './database/data-source.js';
 import { ApiErrorFilter } from './http/api-error.filter.js';
+import { checkBodyType } from './http/body-type.js';
 import { createSecurityHeaders } from './http/security-headers.js';
 import { createValidationPipe } from './http/validation.js';
 import { createLogger, createRequestLogger } from './logging.js';
@@ -30,7 +31,7 @@ export async function createServer({
 
     app.set('trust proxy', settings.trustedProxies);
     app.set('etag', false);
-    app.use(createRequestLogger(logger), createSecurityHeaders(settings), ...middleware);
+    app.use(createRequestLogger(logger), createSecurityHeaders(settings), ...middleware, checkBodyType);
     app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
     app.useGlobalPipes(createValidationPipe());
     app.useGlobalFilters(new ApiErrorFilter());
