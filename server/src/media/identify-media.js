@@ -1,16 +1,25 @@
 import { fileTypeFromFile } from 'file-type';
 
-import { inspectPhoto, PHOTO_MIME_TYPES } from './inspect-photo.js';
-import { inspectRecording } from './inspect-recording.js';
+import { identifyPhoto } from './photo.js';
+import { identifyRecording } from './recording.js';
 
-/** Identifies a file from its bytes. Rejects if a decoder cannot read it. */
+// From the detected type to the sealed one. An animated PNG is also a valid PNG.
+const PHOTO_MIME_TYPES = new Map([
+    ['image/jpeg', 'image/jpeg'],
+    ['image/png', 'image/png'],
+    ['image/apng', 'image/png'],
+    ['image/webp', 'image/webp'],
+]);
+
+/** Returns `{ mimeType, durationSec, width, height }` or `{ failureReason }`. Rejects if a parser fails. */
 export async function identifyMedia(filePath, expectedKind) {
-    const mimeType = (await fileTypeFromFile(filePath))?.mime;
-    if (!mimeType?.startsWith('image/')) {
-        return inspectRecording(filePath, expectedKind);
+    const detectedType = (await fileTypeFromFile(filePath))?.mime;
+    if (!detectedType?.startsWith('image/')) {
+        return identifyRecording(filePath, expectedKind);
     }
-    if (!PHOTO_MIME_TYPES.includes(mimeType)) {
+    const mimeType = PHOTO_MIME_TYPES.get(detectedType);
+    if (!mimeType) {
         return { failureReason: 'unsupported-type' };
     }
-    return expectedKind === 'photo' ? inspectPhoto(filePath, mimeType) : { failureReason: 'wrong-kind' };
+    return expectedKind === 'photo' ? identifyPhoto(filePath, mimeType) : { failureReason: 'wrong-kind' };
 }

@@ -1,20 +1,83 @@
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import os from 'node:os';
+import path from 'node:path';
 
 import { Injectable } from '@nestjs/common';
+import { MINUTE_MS, SECOND_MS } from '@waxmark/core';
+import { Mutex } from 'async-mutex';
+import workerpool from 'workerpool';
 
-import { identifyMedia } from './identify-media.js';
+import { KeyedSemaphore } from './keyed-semaphore.js';
 
+const WORKER_COUNT = Math.min(Math.max(os.availableParallelism(), 2), 4);
+const WORKER_HEAP_MEGABYTES = 256;
+const IDENTIFY_TIMEOUT_MS = 20 * SECOND_MS;
+const PREVIEW_TIMEOUT_MS = MINUTE_MS;
+
+// A progressive JPEG, an interlaced PNG and a lossless WebP are decoded whole, at up to 8 bytes per pixel.
+const LARGE_PHOTO_PIXELS = 52_000_000;
+
+/** Reads uploaded files in child processes, so that one that hangs or crashes a decoder cannot harm the server. */
 @Injectable()
 export class MediaInspectorService {
-    /** Returns `{ mimeType, durationSec, width, height, preview }`, or `{ failureReason }`. */
-    async inspectFile(filePath, { kind, contentHash }) {
-        const hasher = createHash('sha256');
-        await pipeline(createReadStream(filePath), hasher);
-        if (hasher.digest('hex') !== contentHash) {
+    #pool = workerpool.pool(path.join(import.meta.dirname, 'media-worker.js'), {
+        workerType: 'process',
+        maxWorkers: WORKER_COUNT,
+        forkOpts: { serialization: 'advanced', execArgv: [`--max-old-space-size=${WORKER_HEAP_MEGABYTES}`] },
+    });
+
+    // One account's files always leave a worker for the other accounts.
+    #ownerSemaphore = new KeyedSemaphore(WORKER_COUNT - 1);
+    #largePhotoMutex = new Mutex();
+    #shutdownController = new AbortController();
+
+    /**
+     * Returns `{ mimeType, durationSec, width, height, preview }`, or `{ failureReason }` if the file does not fit
+     * `item`. Rejects if the file cannot be read.
+     */
+    inspectFile(filePath, item, ownerId) {
+        return this.#ownerSemaphore.runExclusive(ownerId, async () => {
+            const media = await this.#inspectOnce(filePath, item);
+            // A decoder also fails on a read error, or when its process is killed. A second attempt rules both out.
+            return media.failureReason === 'damaged-file' ? this.#inspectOnce(filePath, item) : media;
+        });
+    }
+
+    async onApplicationShutdown() {
+        this.#shutdownController.abort();
+        await this.#pool.terminate(true);
+    }
+
+    async #inspectOnce(filePath, item) {
+        const { bytes, hash } = await this.#runTask('hashFile', [filePath]);
+        if (bytes < item.bytes) {
+            throw new Error(`The store returned bytes=${bytes} of an upload with bytes=${item.bytes}.`);
+        }
+        if (hash !== item.contentHash) {
             return { failureReason: 'hash-mismatch' };
         }
-        return identifyMedia(filePath, kind).catch(() => ({ failureReason: 'damaged-file' }));
+        return this.#decodeFile(filePath, item.kind).catch(() => {
+            this.#shutdownController.signal.throwIfAborted();
+            return { failureReason: 'damaged-file' };
+        });
+    }
+
+    async #decodeFile(filePath, kind) {
+        const media = await this.#runTask('identifyMedia', [filePath, kind]).timeout(IDENTIFY_TIMEOUT_MS);
+        if (media.failureReason || kind !== 'photo') {
+            return media;
+        }
+        const createPreview = () =>
+            this.#runTask('createPreview', [filePath, media.mimeType]).timeout(PREVIEW_TIMEOUT_MS);
+        const isLarge = media.width * media.height > LARGE_PHOTO_PIXELS;
+        return {
+            ...media,
+            preview: await (isLarge ? this.#largePhotoMutex.runExclusive(createPreview) : createPreview()),
+        };
+    }
+
+    #runTask(name, parameters) {
+        // A terminated pool would start a new process, which would keep the server from exiting.
+        this.#shutdownController.signal.throwIfAborted();
+        return this.#pool.exec(name, parameters);
     }
 }

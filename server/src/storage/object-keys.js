@@ -1,7 +1,9 @@
 export const MARKER_KEY = 'waxmark-store-marker';
 
 const UUID = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-const UPLOAD_KEY_PATTERN = new RegExp(`^(staging|originals|previews)/../${UUID}_(?<uploadId>${UUID})(_[0-9]+)?$`);
+const UPLOAD_KEY_PATTERN = new RegExp(
+    `^(staging|originals|previews)/../${UUID}_(?<uploadId>${UUID})(_[0-9]+-[0-9]+)?$`,
+);
 
 /** Returns the keys of everything that one upload can leave in the store. */
 export function getUploadKeys({ recordId, uploadId }) {

@@ -66,23 +66,24 @@ export class IngestionService {
             return;
         }
         const [owner] = await this.dataSource.query(
-            `SELECT tier FROM records JOIN users ON users.id = "ownerId" WHERE records.id = $1 AND status = 'draft'`,
+            `SELECT users.id, tier FROM records JOIN users ON users.id = "ownerId"
+             WHERE records.id = $1 AND status = 'draft'`,
             [item.recordId],
         );
         if (!owner) {
             return;
         }
         const columns = await this.store
-            .withUploadFile(getUploadKeys(item), (filePath) => this.#ingestFile(filePath, item, owner.tier, lock))
+            .withUploadFile(getUploadKeys(item), (filePath) => this.#ingestFile(filePath, item, owner, lock))
             .catch(throwStorageUnavailable);
         await this.#saveResult(item, columns);
     }
 
-    async #ingestFile(filePath, item, tier, lock) {
-        const media = await this.mediaInspector.inspectFile(filePath, item);
+    async #ingestFile(filePath, item, owner, lock) {
+        const media = await this.mediaInspector.inspectFile(filePath, item, owner.id);
         await this.storeHealth.assertHealthy();
         lock.assertHeld();
-        const failureReason = findFailureReason(item, media, tier);
+        const failureReason = findFailureReason(item, media, owner.tier);
         if (failureReason) {
             return { uploadState: 'failed', failureReason };
         }

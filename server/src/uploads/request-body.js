@@ -2,6 +2,8 @@ import { finished, Transform } from 'node:stream';
 
 import { MINUTE_MS } from '@waxmark/core';
 
+import { closeIfIncomplete, disableRequestTimeout } from '../http/request-timeout.js';
+
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /**
@@ -17,7 +19,8 @@ export class RequestBody extends Transform {
         super();
         this.#remainingBytes = maxBytes;
 
-        const closeConnection = () => request.complete || request.destroy();
+        disableRequestTimeout(request);
+        const closeConnection = () => closeIfIncomplete(request);
         const idleTimer = setTimeout(closeConnection, IDLE_TIMEOUT_MS);
         signal.addEventListener('abort', closeConnection);
         request.on('data', () => idleTimer.refresh());
