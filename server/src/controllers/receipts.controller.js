@@ -6,6 +6,9 @@ import { CurrentUser } from '../http/session.guard.js';
 import { Arguments, IdParam } from '../http/validation.js';
 import { ReceiptsService } from '../services/receipts.service.js';
 
+// The server names the country, because Hermes has no Intl.DisplayNames.
+const countryNames = new Intl.DisplayNames(['en'], { type: 'region' });
+
 const listQuerySchema = z.object({
     cursor: cursorSchema,
     passwordOk: z
@@ -30,5 +33,6 @@ export class ReceiptsController {
 }
 
 function buildReceiptReply({ id, recordId, openedAt, country, userAgentFamily, passwordOk }) {
-    return { id, recordId, openedAt, country, userAgentFamily, passwordOk };
+    const countryName = country && countryNames.of(country);
+    return { id, recordId, openedAt, country, countryName, userAgentFamily, passwordOk };
 }

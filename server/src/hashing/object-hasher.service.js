@@ -6,6 +6,8 @@ import { StoreHealthService } from '../services/store-health.service.js';
 import { HashingPool } from './hashing-pool.js';
 
 const MAX_SMALL_PASS_BYTES = 128 * MEGABYTE;
+const MAX_SMALL_PASS_COUNT = 256;
+export const MAX_LARGE_PASS_COUNT = 32;
 
 /** Hashes stored objects. Large passes have their own lower-priority threads, so that small ones never wait for them. */
 @Injectable()
@@ -15,8 +17,18 @@ export class ObjectHasherService {
         this.logger = logger;
         this.storeHealth = storeHealth;
         const storeSettings = settings.store;
-        this.smallPassPool = new HashingPool({ storeSettings, logger, maxPassCount: 256, niceIncrement: 0 });
-        this.largePassPool = new HashingPool({ storeSettings, logger, maxPassCount: 32, niceIncrement: 10 });
+        this.smallPassPool = new HashingPool({
+            storeSettings,
+            logger,
+            maxPassCount: MAX_SMALL_PASS_COUNT,
+            niceIncrement: 0,
+        });
+        this.largePassPool = new HashingPool({
+            storeSettings,
+            logger,
+            maxPassCount: MAX_LARGE_PASS_COUNT,
+            niceIncrement: 10,
+        });
     }
 
     async onApplicationShutdown() {

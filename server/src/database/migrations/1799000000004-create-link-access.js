@@ -5,7 +5,7 @@ export class CreateLinkAccess1799000000004 {
                 id uuid PRIMARY KEY,
                 "recordId" uuid NOT NULL REFERENCES records ON DELETE CASCADE,
                 "openedAt" timestamptz(3) NOT NULL,
-                country text,
+                country text CHECK (country ~ '^[A-Z]{2}$'),
                 "userAgentFamily" text NOT NULL,
                 "passwordOk" boolean NOT NULL
             );
