@@ -22,12 +22,21 @@ export function ZoomablePhoto({ item, onError }) {
     const zoomableView = useRef(null);
     const [isLoaded, setIsLoaded] = useState(false);
     const [isZoomed, setIsZoomed] = useState(false);
+    const [resetCount, setResetCount] = useState(0);
     const pixelCount = item.width * item.height;
     const canDecodeInFull = pixelCount > 0 && pixelCount <= MAX_FULL_RESOLUTION_PIXELS;
+
+    // Remounts the view, because its zoomTo keeps the pan offset and would leave the photo off centre.
+    function resetZoom() {
+        setResetCount(resetCount + 1);
+        setIsZoomed(false);
+    }
+
     return (
         <View style={styles.container}>
             {!isLoaded && <Spinner label="Loading the photo" size="large" style={StyleSheet.absoluteFill} />}
             <ReactNativeZoomableView
+                key={resetCount}
                 ref={zoomableView}
                 minZoom={MIN_ZOOM}
                 maxZoom={MAX_ZOOM}
@@ -53,7 +62,7 @@ export function ZoomablePhoto({ item, onError }) {
                 label={isZoomed ? 'Zoom out' : 'Zoom in'}
                 size={17}
                 style={styles.zoomButton}
-                onPress={() => zoomableView.current.zoomTo(isZoomed ? MIN_ZOOM : MIN_ZOOM + ZOOM_STEP)}
+                onPress={isZoomed ? resetZoom : () => zoomableView.current.zoomBy(ZOOM_STEP)}
             />
         </View>
     );

@@ -1,0 +1,86 @@
+import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useDraftItem, useUploadProgress } from '../../state/index.js';
+import { IconButton } from '../../ui/IconButton.jsx';
+import { ItemRow } from '../../ui/items/ItemRow.jsx';
+import { Notice } from '../../ui/Notice.jsx';
+import { ProgressBar } from '../../ui/ProgressBar.jsx';
+import { createThemedStyles } from '../../ui/theme.js';
+
+const STATUS_TEXTS = {
+    recording: 'Recording…',
+    preparing: 'Preparing…',
+    waiting: 'Waiting to upload',
+    verifying: 'Checking…',
+    done: 'Uploaded',
+    failed: 'Upload failed',
+};
+
+/** Subscribes to its own item and progress, so that an upload re-renders this row alone. */
+export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, isSelected, actions }) {
+    const styles = useStyles();
+    const item = useDraftItem(itemId);
+    const progress = useUploadProgress(itemId);
+    if (!item) {
+        return null;
+    }
+    const hasFailed = item.status === 'failed';
+
+    const menuButton = (
+        <IconButton
+            icon={faEllipsisVertical}
+            label={`Options for item ${index + 1}`}
+            size={18}
+            color="secondaryText"
+            style={styles.menuButton}
+            onPress={() => actions.openMenu(item, index, isLast)}
+        />
+    );
+
+    const notices = (hasFailed || Boolean(item.downgradeMessage)) && (
+        <View style={styles.notices}>
+            {Boolean(item.downgradeMessage) && <Notice tone="warning" message={item.downgradeMessage} />}
+            {hasFailed && (
+                <Notice
+                    tone="error"
+                    message={item.statusMessage}
+                    actionLabel={item.canRetry ? 'Retry' : 'Remove'}
+                    onAction={() => (item.canRetry ? actions.retryUpload(item) : actions.confirmRemoval(item))}
+                />
+            )}
+        </View>
+    );
+
+    return (
+        <ItemRow
+            item={item}
+            index={index}
+            status={describeStatus(item, progress)}
+            trailing={menuButton}
+            footer={notices}
+            style={isSelected && styles.selected}
+            onPress={() => actions.openItem(item, index)}
+        >
+            {item.status === 'uploading' && (
+                <ProgressBar fraction={progress} label={`Upload of item ${index + 1}`} style={styles.progressBar} />
+            )}
+        </ItemRow>
+    );
+});
+
+function describeStatus({ status, statusMessage }, progress) {
+    if (status === 'uploading') {
+        return `Uploading ${Math.round(progress * 100)}%`;
+    }
+    return status === 'waiting' && statusMessage ? statusMessage : STATUS_TEXTS[status];
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    menuButton: { alignSelf: 'stretch' },
+    // Drawn in the row's padding, so that the rows below do not shift as each upload starts and ends.
+    progressBar: { position: 'absolute', left: 0, right: 0, bottom: -5, height: 3 },
+    notices: { gap: 8, paddingHorizontal: 10, paddingBottom: 10 },
+    selected: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
+}));

@@ -1,0 +1,14 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+
+import { useDialogs } from '../../ui/DialogHost.jsx';
+
+/** While `hasUnsavedText`, asks before any button or gesture closes the screen. `question` has the dialog's texts. */
+export function useUnsavedTextGuard(hasUnsavedText, question) {
+    const navigation = useNavigation();
+    const { showConfirmation } = useDialogs();
+    usePreventRemove(hasUnsavedText, async ({ data }) => {
+        if (await showConfirmation({ cancelLabel: 'Keep editing', isDestructive: true, ...question })) {
+            navigation.dispatch(data.action);
+        }
+    });
+}
