@@ -1,1 +1,5 @@
-export function setup() {}
+import { buildViewer } from '@waxmark/viewer/build';
+
+export async function setup() {
+    await buildViewer();
+}

@@ -1,7 +1,6 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 
-const providers = [];
+import { PagesController } from '../controllers/pages.controller.js';
 
-@Global()
-@Module({ controllers: [], providers, exports: providers })
+@Module({ controllers: [PagesController] })
 export class PagesModule {}

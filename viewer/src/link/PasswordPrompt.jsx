@@ -1,0 +1,99 @@
+import { faEye, faEyeSlash, faHourglassHalf, faLock } from '@fortawesome/free-solid-svg-icons';
+import { formatDuration, SECOND_MS } from '@waxmark/core';
+import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+
+import { ErrorText } from '../ui/ErrorText.jsx';
+import { Spinner } from '../ui/Icon.jsx';
+import { IconButton } from '../ui/IconButton.jsx';
+import { Message } from '../ui/Message.jsx';
+import { useTask } from '../ui/use-task.js';
+import { describeWrongPassword, LOCKED_TITLE } from './link-wording.js';
+
+export function PasswordPrompt({ session, attemptsLeft }) {
+    const inputRef = useRef(null);
+    const [isRevealed, setIsRevealed] = useState(false);
+    const [isEmpty, setIsEmpty] = useState(false);
+    const { status, runTask } = useTask();
+    const isSubmitting = status === 'running';
+    const errorText = isSubmitting ? null : describePasswordError(isEmpty, attemptsLeft);
+    useLayoutEffect(() => inputRef.current.focus(), []);
+
+    async function handleSubmit(event) {
+        event.preventDefault();
+        const input = inputRef.current;
+        // A double tap must not cost two attempts.
+        if (isSubmitting) {
+            return;
+        }
+        setIsEmpty(input.value === '');
+        if (input.value !== '') {
+            await runTask(() => session.submitPassword(input.value));
+        }
+        input.focus();
+        input.select();
+    }
+
+    return (
+        <Message icon={faLock} title="This record needs a password" text="Ask the person who sent you the link.">
+            <form className="form" onSubmit={handleSubmit}>
+                <div className="field">
+                    <label htmlFor="password">Password</label>
+                    <div className="password-input">
+                        <input
+                            ref={inputRef}
+                            id="password"
+                            className="text-input"
+                            type={isRevealed ? 'text' : 'password'}
+                            autoComplete="off"
+                            autoCapitalize="none"
+                            spellCheck="false"
+                            enterKeyHint="go"
+                            aria-invalid={errorText !== null}
+                            aria-describedby={errorText && 'password-error'}
+                        />
+                        <IconButton
+                            icon={isRevealed ? faEyeSlash : faEye}
+                            label={isRevealed ? 'Hide what I type' : 'Show what I type'}
+                            onClick={() => setIsRevealed(!isRevealed)}
+                        />
+                    </div>
+                    {errorText && <ErrorText id="password-error">{errorText}</ErrorText>}
+                </div>
+                <button type="submit" className="button button-primary" aria-busy={isSubmitting}>
+                    {isSubmitting && <Spinner />}
+                    Open record
+                </button>
+            </form>
+        </Message>
+    );
+}
+
+export function LockNotice({ session, lockedUntil }) {
+    const [now, setNow] = useState(Date.now);
+    useEffect(() => {
+        const intervalId = setInterval(
+            () => (Date.now() < lockedUntil ? setNow(Date.now()) : session.clearLock()),
+            SECOND_MS,
+        );
+        return () => clearInterval(intervalId);
+    }, [session, lockedUntil]);
+
+    return (
+        <Message
+            icon={faHourglassHalf}
+            title={LOCKED_TITLE}
+            text="This record is locked on your network for a while. Check the password with the person who sent you the link."
+        >
+            <p className="card countdown">
+                Try again in <strong role="timer">{formatDuration((lockedUntil - now) / SECOND_MS)}</strong>
+            </p>
+        </Message>
+    );
+}
+
+function describePasswordError(isEmpty, attemptsLeft) {
+    if (isEmpty) {
+        return 'Enter the password.';
+    }
+    return attemptsLeft === undefined ? null : describeWrongPassword(attemptsLeft);
+}

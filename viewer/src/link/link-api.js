@@ -1,0 +1,110 @@
+// The HTTP calls behind a link, for the viewer and the terminal verifier.
+import { buildLink } from '@waxmark/core';
+
+const NDJSON_TYPE = 'application/x-ndjson';
+
+/** The server answered a file's URL with an error status, as it does once the URL has lapsed or the file changed. */
+export class FileRefusedError extends Error {
+    constructor(status) {
+        super(`The file request returned status ${status}.`);
+    }
+}
+
+export async function fetchTrustedKeys(origin) {
+    const response = await fetch(`${origin}/.well-known/waxmark-keys.json`);
+    const { keys } = await response.json();
+    if (!Array.isArray(keys)) {
+        throw new Error(`The key request returned status ${response.status} and no keys.`);
+    }
+    return keys;
+}
+
+/**
+ * Opens a link with `credentials` (`{ password?, visit? }`). Returns the reply, which has a `verdict`, or a refusal
+ * `{ code, attemptsLeft, retryAfterSec }`. Rejects on any other response, including one that was cut short.
+ */
+export async function requestOpen({ origin, slug, credentials, onProgress }) {
+    const response = await fetch(`${buildLink(origin, slug)}/open`, {
+        method: 'POST',
+        headers: { Accept: NDJSON_TYPE, 'Content-Type': 'application/json' },
+        body: JSON.stringify(credentials),
+        // Following a redirect could send the password to another host.
+        redirect: 'error',
+    });
+
+    // A plain JSON body, such as a refusal, is also one valid NDJSON line.
+    let body = null;
+    await readLines(response, (line) => {
+        body = JSON.parse(line);
+        if (body.progress) {
+            onProgress?.(body.progress);
+        }
+    });
+
+    if (response.ok && body?.verdict) {
+        return body;
+    }
+    if (!body?.code) {
+        throw new Error(`The open returned status ${response.status} with neither a verdict nor an error code.`);
+    }
+    const retryAfterSec = Number(response.headers.get('Retry-After'));
+    return { code: body.code, attemptsLeft: body.attemptsLeft, retryAfterSec };
+}
+
+/**
+ * Passes the whole file at `url` to `onChunk`. Rejects if the download failed, so that a partial body or a network's
+ * sign-in page is never hashed as if it were the file. `sealedBytes` is the file's sealed size, if it has one.
+ */
+export async function downloadFile({ url, sealedBytes, onChunk, signal }) {
+    const response = await requestFile(url, { signal });
+    let receivedBytes = 0;
+    await readChunks(response, (chunk) => {
+        receivedBytes += chunk.length;
+        onChunk(chunk);
+    });
+    // Without Content-Length, a dropped connection can look like the end of the body (RFC 9112, section 6.3).
+    const expectedBytes = Number(response.headers.get('Content-Length') ?? sealedBytes ?? 0);
+    if (receivedBytes < expectedBytes && !response.headers.has('Content-Encoding')) {
+        throw new Error(`The download ended after ${receivedBytes} of ${expectedBytes} bytes.`);
+    }
+}
+
+/** Rejects unless `url` still serves its file. */
+export async function probeFile(url) {
+    const response = await requestFile(url, { headers: { Range: 'bytes=0-0' } });
+    await response.body.cancel();
+}
+
+async function requestFile(url, options) {
+    const response = await fetch(url, { ...options, redirect: 'error' });
+    if (!response.ok) {
+        await response.body?.cancel();
+        throw new FileRefusedError(response.status);
+    }
+    if (response.headers.get('Content-Type')?.startsWith('text/html')) {
+        await response.body?.cancel();
+        throw new Error('The file request returned an HTML page.');
+    }
+    return response;
+}
+
+async function readLines(response, onLine) {
+    const decoder = new TextDecoder();
+    let partialLine = '';
+    await readChunks(response, (chunk) => {
+        const lines = (partialLine + decoder.decode(chunk, { stream: true })).split('\n');
+        partialLine = lines.pop();
+        lines.filter(Boolean).forEach(onLine);
+    });
+    if (partialLine) {
+        onLine(partialLine);
+    }
+}
+
+/** Safari cannot iterate a ReadableStream with `for await`. */
+async function readChunks(response, onChunk) {
+    const reader = response.body.getReader();
+    for (let next = await reader.read(); !next.done; next = await reader.read()) {
+        onChunk(next.value);
+    }
+}

@@ -1,0 +1,109 @@
+import { LIMITS } from '@waxmark/core';
+
+import { SitePage } from './SitePage.jsx';
+
+const RECIPIENT_DATA = [
+    {
+        name: 'View receipts',
+        content:
+            'The time, your country, the kind of browser, and whether the password was right if the link has one. No name and no IP address. The record’s owner can read them while they have Pro.',
+        retention: 'Kept until the record is deleted.',
+    },
+    {
+        name: 'Limits on guessing',
+        content:
+            'Counts of opens and wrong passwords, filed under a scrambled form of your IP address. The address itself is not stored.',
+        retention: 'Kept for about 15 minutes after the last one.',
+    },
+    {
+        name: 'Server log',
+        content:
+            'For each request: its kind, time, duration and outcome. No IP address, link, password, title, note or e-mail address.',
+        retention: 'Kept for as long as this server’s operator keeps logs.',
+    },
+];
+
+const OWNER_DATA = [
+    {
+        name: 'Account',
+        content:
+            'Your e-mail address, your name if you give one, your plan and its proof of purchase, and a one-way hash of your password or your Google account’s ID.',
+        retention:
+            'Kept until you delete your account. A sign-in ends after 90 days without use, and a mailed code after 15 minutes.',
+    },
+    {
+        name: 'Records',
+        content:
+            'Titles, notes, photos and recordings, with their times, fingerprints and previews, and a one-way hash of a link’s password. Drafts are stored on the server too.',
+        retention: `Kept until you delete them. A link closes after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro unless it is permanent. That deletes nothing.`,
+    },
+    {
+        name: 'Limits on guessing',
+        content:
+            'Counts of sign-in attempts and mailed codes, filed under a scrambled form of your e-mail or IP address.',
+        retention: 'Kept for up to a day.',
+    },
+    {
+        name: 'Crash reports',
+        content:
+            'The kind of error and where in the app it happened, with your phone’s model and system version and an ID for the installation. Nothing from your records or account.',
+        retention: 'Sent to Google’s Firebase Crashlytics, and kept under its terms.',
+    },
+];
+
+export function PrivacyPage() {
+    return (
+        <SitePage>
+            <div className="prose">
+                <h1>Privacy</h1>
+                <p>
+                    This is what Waxmark stores, who can see it, and for how long. These pages set no cookies, show no
+                    adverts, and load nothing from any other site.
+                </p>
+
+                <h2>If you open a link</h2>
+                <DataList entries={RECIPIENT_DATA} />
+                <p className="caption">
+                    Your country is looked up on this server, so your address goes to nobody else.{' '}
+                    <a href="https://db-ip.com">IP Geolocation by DB-IP</a>, under CC BY 4.0.
+                </p>
+
+                <h2>If you use the app</h2>
+                <DataList entries={OWNER_DATA} />
+                <p>
+                    The app never asks for your location. It removes the location from an attached photo or video before
+                    the file leaves your phone, and it sends no file names. We e-mail you only about your account and
+                    about links that are close to expiring.
+                </p>
+
+                <h2>Who can see a record</h2>
+                <p>
+                    Anyone who has its link, and its password if it has one. They are shown nothing about your account,
+                    but they can save a copy, and deleting the record doesn’t take that copy back. Records are not
+                    end-to-end encrypted: the people who run this server can read them, and can take a link down.
+                </p>
+
+                <h2>Deleting</h2>
+                <p>
+                    When you delete a record, its link stops working at once. Its files, text and view receipts are
+                    removed within 24 hours. Deleting your account, in the app’s Settings, does that for all your
+                    records. If this server’s operator keeps backups, copies stay in them until they are replaced.
+                </p>
+            </div>
+        </SitePage>
+    );
+}
+
+function DataList({ entries }) {
+    return (
+        <dl className="card">
+            {entries.map(({ name, content, retention }) => (
+                <div key={name}>
+                    <dt>{name}</dt>
+                    <dd>{content}</dd>
+                    <dd className="secondary-text">{retention}</dd>
+                </div>
+            ))}
+        </dl>
+    );
+}

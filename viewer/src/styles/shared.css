@@ -1,0 +1,9 @@
+@import 'design-tokens';
+@import './base.css';
+@import './controls.css';
+@import './page.css';
+@import './record.css';
+@import './item.css';
+@import './media.css';
+@import './modal.css';
+@import './print.css';

@@ -1,0 +1,9 @@
+import { Icon } from './Icon.jsx';
+
+export function IconButton({ icon, label, ...buttonProps }) {
+    return (
+        <button type="button" className="icon-button" aria-label={label} title={label} {...buttonProps}>
+            <Icon icon={icon} />
+        </button>
+    );
+}
