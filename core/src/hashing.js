@@ -10,3 +10,9 @@ export function hashBytes(bytes) {
 export function hashText(text) {
     return hashBytes(utf8ToBytes(text));
 }
+
+/** Returns an incremental SHA-256 hasher: `{ update(bytes), getHash() }`. */
+export function createHasher() {
+    const state = sha256.create();
+    return { update: (bytes) => state.update(bytes), getHash: () => bytesToHex(state.digest()) };
+}

@@ -35,8 +35,13 @@ export function exportPublicKey(privateKey) {
     return Buffer.from(createPublicKey(privateKey).export({ format: 'jwk' }).x, 'base64url').toString('hex');
 }
 
+/** Returns the KeyObject for the raw hex `publicKey`. */
+export function importPublicKey(publicKey) {
+    const key = { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(publicKey, 'hex').toString('base64url') };
+    return createPublicKey({ key, format: 'jwk' });
+}
+
 /** The `verifySignature` argument of core's checks, on OpenSSL. */
 export function verifySignature({ statement, signature, publicKey }) {
-    const key = { kty: 'OKP', crv: 'Ed25519', x: Buffer.from(publicKey, 'hex').toString('base64url') };
-    return verify(null, Buffer.from(statement), { key, format: 'jwk' }, Buffer.from(signature, 'hex'));
+    return verify(null, Buffer.from(statement), importPublicKey(publicKey), Buffer.from(signature, 'hex'));
 }

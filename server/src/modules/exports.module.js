@@ -1,7 +1,8 @@
-import { Global, Module } from '@nestjs/common';
+import { Module } from '@nestjs/common';
 
-const providers = [];
+import { DownloadsController } from '../controllers/downloads.controller.js';
+import { ArchiveService } from '../services/archive.service.js';
+import { ReportService } from '../services/report.service.js';
 
-@Global()
-@Module({ controllers: [], providers, exports: providers })
+@Module({ controllers: [DownloadsController], providers: [ArchiveService, ReportService] })
 export class ExportsModule {}

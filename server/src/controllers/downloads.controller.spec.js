@@ -1,0 +1,83 @@
+import { rm, writeFile } from 'node:fs/promises';
+
+import { downloadExport } from '@waxmark/test/support/downloads.js';
+import { createPhoto } from '@waxmark/test/support/photos.js';
+import { useTestServer } from '@waxmark/test/support/use-test-server.js';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+const server = useTestServer();
+let owner;
+let record;
+let downloads;
+
+beforeEach(async () => {
+    owner = await server.createUser('free');
+    record = await owner.publishRecord({ items: [{}, { text: 'Note' }] });
+    ({ downloads } = (await server.anonymous.openLink(record.slug)).body);
+});
+
+describe.each(['zip', 'pdf'])('the %s download', (format) => {
+    async function getStatus() {
+        return (await server.anonymous.request('GET', downloads[format])).status;
+    }
+
+    it('is an attachment named by the fingerprint, and needs no account', async () => {
+        const { headers } = await server.anonymous.request('GET', downloads[format]);
+
+        expect(headers.get('Content-Type')).toBe(`application/${format}`);
+        expect(headers.get('Content-Disposition')).toBe(
+            `attachment; filename=record-${record.sealHash.slice(0, 12)}.${format}`,
+        );
+    });
+
+    it('stops working when the record is deleted', async () => {
+        await owner.requestOk('DELETE', `/records/${record.id}`);
+
+        expect(await getStatus()).toBe(404);
+    });
+
+    it('stops working after an hour', async () => {
+        await server.advanceClock(3601);
+
+        expect(await getStatus()).toBe(404);
+    });
+
+    it('cannot be reached with the slug, which would bypass a password', async () => {
+        downloads[format] = downloads[format].replace(/(?<=downloads\/)[^/]+/, record.slug);
+
+        expect(await getStatus()).toBe(404);
+    });
+
+    it('stays available to the owner after expiry', async () => {
+        await server.advanceClock(91 * 86_400);
+
+        expect((await downloadExport(owner, record.id, format)).length).toBeGreaterThan(5000);
+    });
+
+    it('is refused once a note has been edited', async () => {
+        await server.runQuery(`UPDATE items SET text = 'Edited' WHERE id = $1`, [record.items[1].id]);
+
+        expect(await getStatus()).toBe(409);
+    });
+});
+
+describe.each([
+    ['an original is swapped', async (paths) => writeFile(paths.original, await createPhoto())],
+    ['a preview is swapped', async (paths) => writeFile(paths.preview, await createPhoto())],
+    ['an original is removed', (paths) => rm(paths.original)],
+])('when %s after the open', (name, changeFiles) => {
+    beforeEach(async () => changeFiles(await server.getStoredPaths(record.items[0].id)));
+
+    it('the ZIP breaks off', async () => {
+        const download = server.anonymous.fetch(downloads.zip).then((response) => response.arrayBuffer());
+
+        await expect(download).rejects.toThrow(/terminated|fetch failed/);
+    });
+
+    it('the PDF is refused', async () => {
+        expect(await server.anonymous.request('GET', downloads.pdf)).toMatchObject({
+            status: 409,
+            body: { code: 'not-sealed' },
+        });
+    });
+});
