@@ -25,7 +25,11 @@ export default defineConfig({
         maxWorkers: 3,
         projects: [
             defineTestProject('core', ['core/**/*.spec.js']),
-            defineTestProject('server', ['{server/src,dev/server,test/server,test/contract}/**/*.spec.js']),
+            defineTestProject(
+                'server',
+                ['{server/src,dev/server,test/server,test/contract}/**/*.spec.js'],
+                ['test/setup/report-skipped-stores.js'],
+            ),
             defineTestProject('viewer', ['{viewer,test/viewer}/**/*.spec.js'], ['test/setup/build-viewer.js']),
             defineTestProject(
                 'journeys',

@@ -4,9 +4,12 @@ import { AppModule } from './app.module.js';
 import { openDatabase } from './database/data-source.js';
 import { ApiErrorFilter } from './http/api-error.filter.js';
 import { checkBodyType } from './http/body-type.js';
+import { serveOpenApiDocument } from './http/openapi.js';
+import { createRequestTimeout } from './http/request-timeout.js';
 import { createSecurityHeaders } from './http/security-headers.js';
 import { createValidationPipe } from './http/validation.js';
 import { createLogger, createRequestLogger } from './logging.js';
+import { PortInUseError } from './startup-error.js';
 
 // A 10,000-character note can take 12 bytes per character as JSON escapes.
 const MAX_JSON_BODY_SIZE = '256kb';
@@ -31,15 +34,25 @@ export async function createServer({
 
     app.set('trust proxy', settings.trustedProxies);
     app.set('etag', false);
+    app.use(createRequestTimeout(app.getHttpServer()));
     app.use(createRequestLogger(logger), createSecurityHeaders(settings), ...middleware, checkBodyType);
     app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
     app.useGlobalPipes(createValidationPipe());
     app.useGlobalFilters(new ApiErrorFilter());
+    serveOpenApiDocument(app, settings);
 
     try {
         return await app.init();
     } catch (error) {
         await app.close();
         throw error;
+    }
+}
+
+export async function startListening(app, { host, port }) {
+    try {
+        await app.listen(port, host);
+    } catch (error) {
+        throw error.code === 'EADDRINUSE' ? new PortInUseError('PORT', port) : error;
     }
 }

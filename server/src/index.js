@@ -1,6 +1,6 @@
 // What an entry point outside this workspace needs in order to start the server.
-export { createServer } from './create-server.js';
+export { createServer, startListening } from './create-server.js';
 export { createKeyFile } from './cryptography/signing-key.js';
 export { DatabaseUnreachableError } from './database/data-source.js';
 export { loadEnvironment, parseSettings } from './settings.js';
-export { runEntryPoint, StartupError } from './startup-error.js';
+export { PortInUseError, runEntryPoint, StartupError } from './startup-error.js';

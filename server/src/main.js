@@ -1,3 +1,4 @@
+import { startListening } from './create-server.js';
 import { LOGGER } from './injection-tokens.js';
 import { createProductionServer } from './production-server.js';
 import { loadEnvironment, parseSettings } from './settings.js';
@@ -7,6 +8,6 @@ await runEntryPoint(async () => {
     const settings = parseSettings(loadEnvironment());
     const app = await createProductionServer(settings);
     app.enableShutdownHooks();
-    await app.listen(settings.port, settings.host);
+    await startListening(app, settings);
     app.get(LOGGER).info({ host: settings.host, port: settings.port }, 'listening');
 });

@@ -10,3 +10,9 @@ export async function runEntryPoint(main) {
         process.exit(1);
     }
 }
+
+export class PortInUseError extends StartupError {
+    constructor(variableName, port) {
+        super(`Port ${port} is in use. Stop the program that listens on it, or set ${variableName} to a free port.`);
+    }
+}

@@ -1,7 +1,11 @@
 import { Catch } from '@nestjs/common';
 
 import { isConnectionError } from '../database/connection-errors.js';
+import { SignInError } from '../services/sign-in-error.js';
 import { ApiError, NotFoundError, ServiceUnavailableError } from './api-error.js';
+
+// Violated by a request whose account was deleted after its token had been checked.
+const USER_FOREIGN_KEY = /_(ownerId|userId)_fkey$/;
 
 /** Sends every error as `{ code, message }`. */
 @Catch()
@@ -9,6 +13,9 @@ export class ApiErrorFilter {
     catch(exception, host) {
         const request = host.switchToHttp().getRequest();
         const response = host.switchToHttp().getResponse();
+        if (response.destroyed && isDisconnectError(exception)) {
+            return;
+        }
         const error = convertToApiError(exception);
         if (error.getStatus() >= 500) {
             request.log.error({ err: error.cause, code: error.code }, 'request failed');
@@ -25,12 +32,20 @@ export class ApiErrorFilter {
     }
 }
 
+/** A client that leaves is no failure: players close the connection whenever they seek. */
+function isDisconnectError(exception) {
+    return exception.name === 'AbortError' || exception.code === 'ERR_STREAM_PREMATURE_CLOSE';
+}
+
 export function convertToApiError(exception) {
     if (exception instanceof ApiError) {
         return exception;
     }
     if (isConnectionError(exception)) {
         return new ServiceUnavailableError('database-unavailable', exception);
+    }
+    if (USER_FOREIGN_KEY.test(exception.constraint)) {
+        return new SignInError('unauthorized');
     }
     // Nest, Express and its body parser all set `status` on the errors that they raise for a bad request.
     if (exception.status === 404) {
