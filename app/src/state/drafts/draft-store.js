@@ -1,0 +1,103 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { indexById, readDraftRows, writeChangedDraftRows } from '../../storage/draft-rows.js';
+import { selectDraftItems } from './draft-model.js';
+
+/**
+ * Loads one account's drafts from `storage` into a zustand store of `{ drafts, items }`, each keyed by id.
+ *
+ * Changes apply in memory at once and become durable on `save`. Entities are immutable, and an update of one that no
+ * longer exists does nothing, so a late reply cannot restore what the user removed.
+ */
+export async function loadDraftStore({ storage, device }) {
+    let savedState = await readDraftRows(storage);
+    const store = createStore(() => dropUnlinkedItems(savedState));
+    const saveMutex = new Mutex();
+
+    const getDraft = (recordId) => store.getState().drafts[recordId];
+    const getItem = (itemId) => store.getState().items[itemId];
+    const listItems = (recordId) => selectDraftItems(store.getState(), recordId);
+
+    /** Adds or replaces `drafts` and `items`, and drops the entities with `droppedIds`, in one state change. */
+    function applyChanges({ drafts = [], items = [], droppedIds = [] }) {
+        store.setState((state) => ({
+            drafts: mergeEntities(state.drafts, drafts, droppedIds),
+            items: mergeEntities(state.items, items, droppedIds),
+        }));
+    }
+
+    /** Writes every unsaved change. After a rejection, the next call writes them again. */
+    function save() {
+        return saveMutex.runExclusive(async () => {
+            const state = store.getState();
+            await writeChangedDraftRows(storage, savedState, state);
+            savedState = state;
+        });
+    }
+
+    /** For changes that must proceed on a full disk: replies that can be fetched again, and deletions. */
+    function saveIfPossible() {
+        return save().catch(() => {});
+    }
+
+    /** Deletes the files of `droppedItems`. Rows go first, because the next launch deletes a file that has no row. */
+    async function deleteFiles(droppedItems) {
+        await saveIfPossible();
+        for (const { fileName, sourceUri } of droppedItems) {
+            if (fileName) {
+                await device.files.deleteFile(fileName);
+            } else if (sourceUri) {
+                await device.files.deleteTemporaryFile(sourceUri);
+            }
+        }
+        // On a full disk, only this second save has space.
+        await saveIfPossible();
+    }
+
+    return {
+        store,
+        getDraft,
+        getItem,
+        listItems,
+        listDrafts: () => Object.values(store.getState().drafts),
+        listAllItems: () => Object.values(store.getState().items),
+        applyChanges,
+        save,
+        saveIfPossible,
+        deleteFiles,
+
+        updateDraft(recordId, changes) {
+            if (getDraft(recordId)) {
+                applyChanges({ drafts: [{ ...getDraft(recordId), ...changes }] });
+            }
+        },
+
+        updateItem(itemId, changes) {
+            if (getItem(itemId)) {
+                applyChanges({ items: [{ ...getItem(itemId), ...changes }] });
+            }
+        },
+
+        /** Removes the draft, its items and their files from the phone. */
+        async wipeDraft(recordId) {
+            const items = listItems(recordId);
+            applyChanges({ droppedIds: [recordId, ...items.map((item) => item.id)] });
+            await deleteFiles(items);
+        },
+    };
+}
+
+function mergeEntities(entities, changedEntities, droppedIds) {
+    const mergedEntities = { ...entities, ...indexById(changedEntities) };
+    for (const id of droppedIds) {
+        delete mergedEntities[id];
+    }
+    return mergedEntities;
+}
+
+/** Completes a save that a kill interrupted: only items that a draft lists exist. */
+function dropUnlinkedItems({ drafts, items }) {
+    const linkedItems = Object.values(drafts).flatMap((draft) => draft.itemIds.map((itemId) => items[itemId]));
+    return { drafts, items: indexById(linkedItems) };
+}

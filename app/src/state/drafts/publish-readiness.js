@@ -1,0 +1,45 @@
+import { findDraftViolation, formatCount } from '@waxmark/core';
+
+import { isItemDone, isItemFailed, selectDraftItems } from './draft-model.js';
+import { getDowngradeMessage, getItemOrigin } from './item-view.js';
+
+/** Returns why the draft `recordId` cannot be published yet (`blocker`), and what the Publish sheet summarizes. */
+export function selectPublishReadiness(state, { recordId, tier, isOnline }) {
+    const items = selectDraftItems(state, recordId);
+    return {
+        blocker: findBlocker({ title: state.drafts[recordId]?.title, items, tier, isOnline }),
+        downgrades: items
+            .map((item, position) => ({ itemId: item.id, position, message: getDowngradeMessage(item) }))
+            .filter(({ message }) => message !== null),
+        itemCount: items.length,
+        doneCount: items.filter(isItemDone).length,
+        liveCount: items.filter((item) => getItemOrigin(item) === 'live').length,
+    };
+}
+
+function findBlocker({ title, items, tier, isOnline }) {
+    if (items.length === 0) {
+        return { code: 'no-items', message: 'Add at least one item to publish.' };
+    }
+    const failedIndex = items.findIndex(isItemFailed);
+    if (failedIndex >= 0) {
+        const { failure, isFromOtherDevice } = items[failedIndex];
+        const remedy = failure?.canRetry === false || isFromOtherDevice ? 'Remove' : 'Retry or remove';
+        return { code: 'item-failed', message: `${remedy} item ${failedIndex + 1} to publish.` };
+    }
+    const violation = findDraftViolation(
+        items.map((item) => item.server ?? item),
+        tier,
+    );
+    if (violation) {
+        return violation;
+    }
+    if (!isOnline) {
+        return { code: 'offline', message: 'Publishing needs a connection.' };
+    }
+    const waitingCount = items.filter((item) => !isItemDone(item)).length;
+    if (waitingCount > 0) {
+        return { code: 'uploads-incomplete', message: `Waiting for ${formatCount(waitingCount, 'upload')} to finish.` };
+    }
+    return title ? null : { code: 'title-required', message: 'Add a title to publish.' };
+}

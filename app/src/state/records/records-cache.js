@@ -1,0 +1,92 @@
+import { hashKey } from '@tanstack/react-query';
+
+const LAST_COPY_ROW = 'records';
+
+/** About 100 KB, which keeps the row far below Android's limit. */
+const LAST_COPY_RECORD_COUNT = 150;
+
+/** Returns the records of all `pages` of an infinite query's `data`, which may be undefined. */
+export function flattenRecordPages(data) {
+    return data?.pages.flatMap((page) => page.records) ?? [];
+}
+
+/** Owns the react-query entries of the records list, and its last copy in `storage` for opening offline. */
+export async function openRecordsCache({ accountId, api, queryClient, storage, signal }) {
+    const listsKey = [accountId, 'records'];
+    const buildListKey = (searchText) => [...listsKey, searchText];
+    const listCachedRecords = () => flattenRecordPages(queryClient.getQueryData(buildListKey('')));
+
+    async function saveLastCopy() {
+        if (!signal.aborted) {
+            // On a full disk, no copy is better than one that still names a deleted record.
+            await storage
+                .writeRows([[LAST_COPY_ROW, listCachedRecords().slice(0, LAST_COPY_RECORD_COUNT)]])
+                .catch(() => storage.removeRows([LAST_COPY_ROW]))
+                .catch(() => {});
+        }
+    }
+
+    /** Applies `updateRecords(records, isFirstUnfilteredPage)` to each cached page. */
+    async function updatePages(updateRecords) {
+        // A reply in flight predates this change and would undo it.
+        const wasFetching = queryClient.isFetching({ queryKey: listsKey }) > 0;
+        await queryClient.cancelQueries({ queryKey: listsKey });
+        for (const [queryKey, data] of queryClient.getQueriesData({ queryKey: listsKey })) {
+            const pages = data?.pages.map((page, index) => ({
+                ...page,
+                records: updateRecords(page.records, index === 0 && queryKey.at(-1) === ''),
+            }));
+            queryClient.setQueryData(queryKey, data && { ...data, pages });
+        }
+        if (wasFetching) {
+            queryClient.invalidateQueries({ queryKey: listsKey });
+        }
+        await saveLastCopy();
+    }
+
+    const lastCopy = await storage.readRow(LAST_COPY_ROW);
+    queryClient.setQueryDefaults(buildListKey(''), { gcTime: Infinity });
+    queryClient.setQueryData(buildListKey(''), {
+        pages: [{ records: lastCopy ?? [], nextCursor: null, isLastCopy: true }],
+        pageParams: [null],
+    });
+    const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+        const isFetchResult = type === 'updated' && action.type === 'success' && !action.manual;
+        if (isFetchResult && query.queryHash === hashKey(buildListKey(''))) {
+            saveLastCopy();
+        }
+    });
+    signal.addEventListener('abort', unsubscribe);
+
+    return {
+        listCachedRecords,
+        findCachedRecord: (recordId) => listCachedRecords().find((record) => record.id === recordId),
+
+        buildListOptions: (searchText) => ({
+            queryKey: buildListKey(searchText),
+            initialPageParam: null,
+            getNextPageParam: (page) => page.nextCursor,
+            queryFn: ({ pageParam }) => api.listRecords({ q: searchText || undefined, cursor: pageParam ?? undefined }),
+        }),
+
+        /** Keeps only the first page, because a refetch reads every cached page again, one after another. */
+        dropLaterPages(searchText) {
+            queryClient.setQueryData(
+                buildListKey(searchText),
+                (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+            );
+        },
+
+        /** Replaces the record in every cached list, or adds it to the unfiltered one. */
+        putRecord(fullRecord) {
+            const record = { ...fullRecord, items: undefined };
+            return updatePages((records, isFirstUnfilteredPage) =>
+                isFirstUnfilteredPage && !listCachedRecords().some(({ id }) => id === record.id)
+                    ? [record, ...records]
+                    : records.map((cachedRecord) => (cachedRecord.id === record.id ? record : cachedRecord)),
+            );
+        },
+
+        removeRecord: (recordId) => updatePages((records) => records.filter((record) => record.id !== recordId)),
+    };
+}

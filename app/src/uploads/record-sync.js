@@ -1,0 +1,95 @@
+import { ignoreNotFound } from '../network/request-error.js';
+import { buildDraft, isDraftEditable } from '../state/drafts/draft-model.js';
+import { mergeMissingRecord, mergePublishedRecord, mergeServerDraft } from '../state/drafts/merge-server-record.js';
+
+/** Returns the calls that keep a draft's record in step with the server. Each is safe to repeat. */
+export function createRecordSync({ api, draftStore, device, recordsCache }) {
+    function acknowledgeTitle(recordId, serverTitle) {
+        const draft = draftStore.getDraft(recordId);
+        draftStore.updateDraft(recordId, { hasUnsentTitle: draft?.title !== serverTitle });
+    }
+
+    async function createRecordIfAbsent(recordId) {
+        const draft = draftStore.getDraft(recordId);
+        if (isDraftEditable(draft) && !draft.isOnServer) {
+            const record = await api.createRecord({ id: recordId, title: draft.title });
+            draftStore.updateDraft(recordId, { isOnServer: true, createdAt: record.createdAt });
+            acknowledgeTitle(recordId, record.title);
+        }
+    }
+
+    async function sendTitle(recordId) {
+        await createRecordIfAbsent(recordId);
+        const draft = draftStore.getDraft(recordId);
+        if (isDraftEditable(draft) && draft.hasUnsentTitle) {
+            await api.updateRecord(recordId, { title: draft.title });
+            acknowledgeTitle(recordId, draft.title);
+        }
+    }
+
+    async function sendRemovals(recordId) {
+        for (const itemId of draftStore.getDraft(recordId)?.removedItemIds ?? []) {
+            await api.deleteItem(itemId).catch(ignoreNotFound);
+            const removedItemIds = draftStore.getDraft(recordId)?.removedItemIds.filter((id) => id !== itemId);
+            draftStore.updateDraft(recordId, { removedItemIds });
+        }
+    }
+
+    async function sendOrder(recordId) {
+        const draft = draftStore.getDraft(recordId);
+        if (isDraftEditable(draft) && draft.hasUnsentOrder) {
+            const itemIds = draft.itemIds.filter((itemId) => draftStore.getItem(itemId).server !== null);
+            await api.updateRecord(recordId, { itemIds });
+            const hasChangedSince = draftStore.getDraft(recordId)?.itemIds !== draft.itemIds;
+            draftStore.updateDraft(recordId, { hasUnsentOrder: hasChangedSince });
+        }
+    }
+
+    /** A discard can be days old. It must not delete a record that was published meanwhile, on another phone. */
+    async function sendDiscard(recordId) {
+        const { isDiscardedOnlyIfEmpty, removedItemIds } = draftStore.getDraft(recordId);
+        const record = await api.getRecord(recordId).catch(ignoreNotFound);
+        const hasUnseenItems = record?.items.some((item) => !removedItemIds.includes(item.id));
+        if (record && (record.status !== 'draft' || (isDiscardedOnlyIfEmpty && hasUnseenItems))) {
+            await recordsCache.putRecord(record);
+        } else {
+            if (record) {
+                await api.deleteRecord(recordId).catch(ignoreNotFound);
+            }
+            await recordsCache.removeRecord(recordId);
+        }
+        await draftStore.wipeDraft(recordId);
+    }
+
+    function mergeRecord(draft, record) {
+        const items = draftStore.listItems(draft.id);
+        if (!record) {
+            return draft.isOnServer ? mergeMissingRecord({ draft, items }) : {};
+        }
+        if (record.status === 'draft') {
+            return mergeServerDraft({ draft, items, record });
+        }
+        const publication = { url: record.url, sealHash: null };
+        return mergePublishedRecord({
+            draft,
+            items,
+            sealedItems: record.items,
+            publication,
+            createId: device.createId,
+        });
+    }
+
+    /** Reads the record and merges it into the phone's copy, which is created if the draft was made elsewhere. */
+    async function refreshDraft(recordId) {
+        const record = await api.getRecord(recordId).catch(ignoreNotFound);
+        await (record ? recordsCache.putRecord(record) : recordsCache.removeRecord(recordId));
+        const draft = draftStore.getDraft(recordId);
+        if (isDraftEditable(draft)) {
+            draftStore.applyChanges(mergeRecord(draft, record));
+        } else if (!draft && record?.status === 'draft') {
+            draftStore.applyChanges(mergeRecord(buildDraft({ id: recordId }), record));
+        }
+    }
+
+    return { createRecordIfAbsent, sendTitle, sendRemovals, sendOrder, sendDiscard, refreshDraft };
+}

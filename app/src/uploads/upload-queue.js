@@ -1,0 +1,67 @@
+import { MINUTE_MS, SECOND_MS } from '@waxmark/core';
+
+import { convertToAppError } from '../app-error.js';
+import { isDraftEditable } from '../state/drafts/draft-model.js';
+import { createFileUploader, VERIFICATION_PENDING } from './file-uploader.js';
+import { createTaskLoop } from './task-loop.js';
+import { createTransfers } from './transfers.js';
+
+/**
+ * Starts sending one account's drafts, until `signal` is aborted. Each kind of work has its own loop, so a claim
+ * never waits for an upload in flight, nor for the backoff of anything else.
+ */
+export function startUploadQueue({ api, draftStore, draftSync, recordChecks, device, environmentStore, signal }) {
+    const transfers = createTransfers();
+    const fileUploader = createFileUploader({ api, draftStore, draftSync, device, transfers });
+
+    function handleTaskError(key, error) {
+        const appError = convertToAppError(error, device.crashReports);
+        if (draftStore.getItem(key) && appError.code !== VERIFICATION_PENDING.code) {
+            transfers.setError(key, appError);
+        }
+    }
+
+    const loops = [
+        // The short backoff lets a claim use a brief return of the signal within its 10 minutes.
+        { listTasks: draftSync.listClaimTasks, maxBackoffMs: 5 * SECOND_MS },
+        { listTasks: draftSync.listEditTasks, maxBackoffMs: 30 * SECOND_MS },
+        { listTasks: fileUploader.listUploadTasks, maxBackoffMs: 30 * SECOND_MS },
+        // A check makes the server hash the whole record.
+        { listTasks: recordChecks.listCheckTasks, maxBackoffMs: 15 * MINUTE_MS },
+    ].map((options) =>
+        createTaskLoop({
+            ...options,
+            signal,
+            isEnabled: () => environmentStore.getState().isOnline,
+            onSuccess: transfers.clearError,
+            onError: handleTaskError,
+        }),
+    );
+
+    function resetBackoff() {
+        loops.forEach((loop) => loop.resetBackoff());
+    }
+
+    /** Schedules a read of the draft from the server, which is repeated until it succeeds. */
+    function requestRefresh(recordId) {
+        draftSync.markDraftStale(recordId);
+        resetBackoff();
+    }
+
+    function refreshAllDrafts() {
+        for (const draft of draftStore.listDrafts()) {
+            if (isDraftEditable(draft) && draft.isOnServer) {
+                draftSync.markDraftStale(draft.id);
+            }
+        }
+        resetBackoff();
+    }
+
+    const unsubscribe = draftStore.store.subscribe(() => loops.forEach((loop) => loop.runPendingTasks()));
+    signal.addEventListener('abort', unsubscribe);
+
+    // While the app was closed, another phone may have changed a draft, or a publish request may have completed.
+    refreshAllDrafts();
+
+    return { transfers, resetBackoff, requestRefresh, refreshAllDrafts };
+}

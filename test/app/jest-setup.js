@@ -1,0 +1,6 @@
+// Replaces the libraries whose native side is absent under Jest. createTestPhone fills in AsyncStorage.
+jest.mock('@react-native-async-storage/async-storage', () => ({ __esModule: true, default: {} }));
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
