@@ -54,6 +54,10 @@ async function createDatabase(databaseUrl) {
     }
 }
 
+export function getDatabaseName(databaseUrl) {
+    return new pg.Client(databaseUrl).database;
+}
+
 function getDatabaseIdentifier(databaseUrl) {
-    return pg.escapeIdentifier(new pg.Client(databaseUrl).database);
+    return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }

@@ -4,13 +4,19 @@ import { mapUserReply } from '@waxmark/server/src/controllers/user-reply.js';
 import { ApiError } from '@waxmark/server/src/http/api-error.js';
 import { idSchema } from '@waxmark/server/src/http/validation.js';
 import { JobRunnerService } from '@waxmark/server/src/jobs/job-runner.service.js';
+import { SessionsService } from '@waxmark/server/src/services/sessions.service.js';
 import express from 'express';
+import { DataSource } from 'typeorm';
 import { z } from 'zod';
 
 import { createDevUser, setUserTier } from './dev-users.js';
 import { requireLocalRequest } from './local-only.js';
 
-const MAX_ADVANCE_SEC = (100 * 365 * DAY_MS) / SECOND_MS;
+const YEAR_MS = 365 * DAY_MS;
+const MAX_ADVANCE_SEC = (100 * YEAR_MS) / SECOND_MS;
+
+/** Long enough that a token from POST /dev/users survives any movement of the clock. */
+const SESSION_LIFETIME_MS = 1000 * YEAR_MS;
 
 const tierSchema = z.enum(['free', 'pro']);
 const newUserSchema = z.object({ tier: tierSchema.default('free') });
@@ -29,7 +35,10 @@ export function createDevRoutes({ getApp, clock, inbox, localGoogle }) {
     router.use('/dev', requireLocalRequest, express.json());
 
     router.post('/dev/users', async (request, response) => {
-        const { token, user } = await createDevUser(getApp(), parseInput(newUserSchema, request.body));
+        const app = getApp();
+        const user = await createDevUser(app, parseInput(newUserSchema, request.body));
+        const { manager } = app.get(DataSource);
+        const token = await app.get(SessionsService).createSession(manager, user.id, SESSION_LIFETIME_MS);
         response.json({ token, user: mapUserReply(user) });
     });
 

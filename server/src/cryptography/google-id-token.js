@@ -1,5 +1,5 @@
 import { displayNameSchema, emailSchema } from '@waxmark/core/inputs';
-import { errors, jwtVerify } from 'jose';
+import { decodeJwt, errors, jwtVerify } from 'jose';
 import { z } from 'zod';
 
 export const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
@@ -30,10 +30,11 @@ const claimsSchema = z.object({
  * null otherwise. Rejects if `keys`, a jose key resolver, fails to load the key set.
  */
 export async function verifyGoogleIdToken(idToken, { keys, clientIds, now }) {
-    if (clientIds.length === 0) {
-        return null;
-    }
     try {
+        // Checked ahead of the signature too, so that a token for another app causes no request to Google.
+        if (!clientIds.includes(decodeJwt(idToken).aud)) {
+            return null;
+        }
         const { payload } = await jwtVerify(idToken, keys, {
             algorithms: ['RS256'],
             issuer: GOOGLE_ISSUERS,

@@ -6,6 +6,8 @@ import { DataSource } from 'typeorm';
 
 import { LOGGER } from '../injection-tokens.js';
 
+export const JOB_INTERVAL_NAME = 'jobs';
+
 /**
  * Runs each registered job every minute, on one server at a time. A job selects the work that is due and records what
  * it has done, so a run that follows another server's run finds nothing to repeat.
@@ -37,7 +39,7 @@ export class JobRunnerService {
     }
 
     /** Runs the jobs in order of registration, and one by one, because each running job holds a pooled connection. */
-    @Interval(MINUTE_MS)
+    @Interval(JOB_INTERVAL_NAME, MINUTE_MS)
     async runDueJobs() {
         for (const name of this.#jobs.keys()) {
             await this.runJob(name);

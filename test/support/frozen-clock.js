@@ -1,0 +1,10 @@
+/** A clock for startTestServer that moves only when advanced, so that a test can stand exactly on a boundary. */
+export function createFrozenClock() {
+    let timeMs = Date.now();
+    return {
+        now: () => new Date(timeMs),
+        advanceTime(durationMs) {
+            timeMs += durationMs;
+        },
+    };
+}
