@@ -43,13 +43,6 @@ export class MediaController {
             response.end();
             return;
         }
-        try {
-            await pipeline(stream, response);
-        } catch (error) {
-            // Players close the connection whenever they seek.
-            if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-                throw error;
-            }
-        }
+        await pipeline(stream, response);
     }
 }
