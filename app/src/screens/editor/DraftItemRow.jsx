@@ -1,4 +1,5 @@
 import { faEllipsisVertical } from '@fortawesome/free-solid-svg-icons/faEllipsisVertical';
+import { formatDurationInWords, SECOND_MS, TICKET_LIFETIME_MS } from '@waxmark/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -18,6 +19,8 @@ const STATUS_TEXTS = {
     failed: 'Upload failed',
 };
 
+const UNCLAIMED_TEXT = `Reconnect within ${formatDurationInWords(TICKET_LIFETIME_MS / SECOND_MS)} of the capture to keep its time.`;
+
 /** Subscribes to its own item and progress, so that an upload re-renders this row alone. */
 export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, isSelected, actions }) {
     const styles = useStyles();
@@ -27,6 +30,7 @@ export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, 
         return null;
     }
     const hasFailed = item.status === 'failed';
+    const needsAction = hasFailed || item.canRetry;
 
     const menuButton = (
         <IconButton
@@ -39,12 +43,12 @@ export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, 
         />
     );
 
-    const notices = (hasFailed || Boolean(item.downgradeMessage)) && (
+    const notices = (needsAction || Boolean(item.downgradeMessage)) && (
         <View style={styles.notices}>
             {Boolean(item.downgradeMessage) && <Notice tone="warning" message={item.downgradeMessage} />}
-            {hasFailed && (
+            {needsAction && (
                 <Notice
-                    tone="error"
+                    tone={hasFailed ? 'error' : 'warning'}
                     message={item.statusMessage}
                     actionLabel={item.canRetry ? 'Retry' : 'Remove'}
                     onAction={() => (item.canRetry ? actions.retryUpload(item) : actions.confirmRemoval(item))}
@@ -70,11 +74,14 @@ export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, 
     );
 });
 
-function describeStatus({ status, statusMessage }, progress) {
+function describeStatus({ origin, status, statusMessage, canRetry }, progress) {
     if (status === 'uploading') {
         return `Uploading ${Math.round(progress * 100)}%`;
     }
-    return status === 'waiting' && statusMessage ? statusMessage : STATUS_TEXTS[status];
+    if (status === 'waiting' && statusMessage && !canRetry) {
+        return origin === 'pending' ? UNCLAIMED_TEXT : statusMessage;
+    }
+    return STATUS_TEXTS[status];
 }
 
 const useStyles = createThemedStyles((colors) => ({
