@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '@waxmark/core';
 import { Mutex } from 'async-mutex';
 import workerpool from 'workerpool';
 
-import { KeyedSemaphore } from './keyed-semaphore.js';
+import { KeyedSemaphore } from '../keyed-semaphore.js';
 
 const WORKER_COUNT = Math.min(Math.max(os.availableParallelism(), 2), 4);
 const WORKER_HEAP_MEGABYTES = 256;

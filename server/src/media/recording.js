@@ -17,7 +17,7 @@ export async function identifyRecording(filePath, expectedKind) {
 
 async function identifyTracks(input, expectedKind) {
     const track = (await input.getPrimaryVideoTrack()) ?? (await input.getPrimaryAudioTrack());
-    if (!track || !(await hasLastPacket(track))) {
+    if (!track || !(await hasPackets(track))) {
         return { failureReason: 'damaged-file' };
     }
     if (expectedKind !== (track.isVideoTrack() ? 'video' : 'voice')) {
@@ -31,9 +31,9 @@ async function identifyTracks(input, expectedKind) {
     return { mimeType: format.mimeType, durationSec, ...(await readDisplaySize(track)) };
 }
 
-/** False for a track without samples, and for a truncated file whose index survived. */
-async function hasLastPacket(track) {
-    return (await new EncodedPacketSink(track).getPacket(Infinity)) !== null;
+/** A truncated recording is still evidence if some of it plays. Its duration is then that of the part that remains. */
+async function hasPackets(track) {
+    return (await new EncodedPacketSink(track).getFirstPacket({ metadataOnly: true })) !== null;
 }
 
 /** Uses the packets' timestamps, because the header's duration can be absent or wrong. */

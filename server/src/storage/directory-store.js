@@ -1,11 +1,13 @@
 import { closeSync, constants, createWriteStream, fstatSync, openSync } from 'node:fs';
 import { mkdir, open, opendir, rename, stat, truncate, unlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { ignoreErrorCode, syncPath } from './file-system.js';
+import { assertVersion, getFileVersion, readVerifiedChunks } from './file-version.js';
 import { scanFileSync } from './scan-file.js';
-import { ObjectChangedError, ObjectMissingError } from './store-errors.js';
+import { ObjectMissingError } from './store-errors.js';
 
 // Without O_NONBLOCK, opening a named pipe that has replaced an object would block forever.
 const READ_FLAGS = constants.O_RDONLY | constants.O_NONBLOCK;
@@ -38,17 +40,20 @@ export class DirectoryStore {
         }
     }
 
-    async openObject(key, { version: expectedVersion, start, end } = {}) {
+    async openObject(key, { version: expectedVersion, start = 0, end = Infinity } = {}) {
         const handle = await open(this.#getPath(key), READ_FLAGS).catch((error) => {
             throw convertOpenError(error, key);
         });
         try {
             const stats = await handle.stat({ bigint: true });
-            const version = getFileVersion(stats, key);
-            if (expectedVersion && version !== expectedVersion) {
-                throw new ObjectChangedError(key);
-            }
-            return { stream: handle.createReadStream({ start, end }), bytes: Number(stats.size), version };
+            const version = expectedVersion ?? getFileVersion(stats, key);
+            assertVersion(stats, key, version);
+            const bytes = Number(stats.size);
+            const chunks = readVerifiedChunks(handle, { key, version, start, end: Math.min(end, bytes - 1) });
+            const stream = Readable.from(chunks, { objectMode: false });
+            // Closing a file that was only read cannot lose data, so its error is of no use to anyone.
+            stream.once('close', () => handle.close().catch(() => {}));
+            return { stream, bytes, version };
         } catch (error) {
             await handle.close();
             throw error;
@@ -164,12 +169,4 @@ export class DirectoryStore {
 
 function convertOpenError(error, key) {
     return error.code === 'ENOENT' ? new ObjectMissingError(key) : error;
-}
-
-/** Unlike the modification time, ctime cannot be set back by whoever edits the file. */
-function getFileVersion(stats, key) {
-    if (!stats.isFile()) {
-        throw new Error(`The object with key=${key} is not a regular file.`);
-    }
-    return `${stats.ino}-${stats.ctimeNs}-${stats.size}`;
 }
