@@ -45,7 +45,7 @@ async function captureNewDraft({ page, save }) {
     await getField(page, 'Title').fill('Move-out, Flat 4B');
     await openCamera(page);
     await getButton(page, 'Take photo').click();
-    await page.getByRole('img', { name: 'Last capture: Photo, CAPTURED LIVE' }).waitFor();
+    await getButton(page, 'Last capture: Photo, CAPTURED LIVE').waitFor();
     await save('camera');
     await getButton(page, 'Done (1)').click();
 }

@@ -9,7 +9,7 @@ import { SHAPE } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.jsx';
 
 /** The camera's bottom bar: the count against the limit, the last capture, the `shutter` element and Done. */
-export function CameraControls({ capture, shutter }) {
+export function CameraControls({ recordId, capture, shutter }) {
     const navigation = useNavigation();
     const { limits } = useSession();
     const { itemCount, capturedItemIds } = capture;
@@ -22,13 +22,13 @@ export function CameraControls({ capture, shutter }) {
             <View style={styles.row}>
                 <View style={styles.leading}>
                     {lastItem && (
-                        <View
-                            accessible
-                            role="img"
+                        <Touchable
                             aria-label={`Last capture: ${describeKind(lastItem)}, ${describeOrigin(lastItem.origin)}`}
+                            disabled={capture.phase !== 'idle'}
+                            onPress={() => navigation.navigate('DraftItem', { recordId, index: itemCount - 1 })}
                         >
                             <ItemThumbnail kind={lastItem.kind} source={lastItem.thumbnailSource} size={52} />
-                        </View>
+                        </Touchable>
                     )}
                 </View>
                 {shutter}

@@ -1,9 +1,9 @@
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,6 +40,10 @@ export function CameraLayout({
     const hasFailed = cameraState === 'failed' && capture.phase !== 'capturing';
     const isReady = cameraState === 'ready';
     const isShutterDisabled = capture.phase === 'idle' && !(isReady && capture.canCapture);
+
+    // The camera is unmounted while another screen covers this one, and starts again afterwards.
+    useFocusEffect(useCallback(() => () => setCameraState('starting'), []));
+
     return (
         <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
             {isFocused && <StatusBar style="light" />}
@@ -50,7 +54,7 @@ export function CameraLayout({
             </View>
             <View style={styles.preview}>
                 <Viewfinder aspectRatio={aspectRatio}>
-                    {!hasFailed && (
+                    {isFocused && !hasFailed && (
                         <CameraView
                             ref={cameraRef}
                             zoom={zoom}
@@ -76,6 +80,7 @@ export function CameraLayout({
                 <CaptureNotice capture={capture} style={styles.notice} />
             </View>
             <CameraControls
+                recordId={recordId}
                 capture={capture}
                 shutter={<ShutterButton {...shutterProps} isDisabled={isShutterDisabled} />}
             />

@@ -51,12 +51,12 @@ function VoiceRecorder({ recordId }) {
 
     const doneButton = Boolean(recording.endMessage) && <Button label="Done" variant="text" onPress={closeScreen} />;
     const footer = (
-        <View style={styles.footer}>
+        <View style={[styles.footer, !recording.canCapture && styles.disabled]}>
             <Touchable
                 aria-label={isRecording ? 'Stop recording' : 'Start recording'}
                 aria-busy={isBusy}
                 disabled={isBusy || !recording.canCapture}
-                style={[styles.recordButton, !recording.canCapture && styles.disabled]}
+                style={styles.recordButton}
                 onPress={isRecording ? closeScreen : startRecording}
             >
                 {isBusy ? (
@@ -66,7 +66,7 @@ function VoiceRecorder({ recordId }) {
                 )}
             </Touchable>
             <Text variant="caption" color="secondaryText" isCentered>
-                Stops by itself at the limit
+                {isRecording ? 'Stops by itself at the limit' : 'Tap to start recording'}
             </Text>
         </View>
     );

@@ -13,7 +13,6 @@ import { SHAPE } from '../../ui/theme.js';
 import { AddItemBar } from './AddItemBar.jsx';
 import { DraftItemRow } from './DraftItemRow.jsx';
 import { EditorHeader } from './EditorHeader.jsx';
-import { MoveTarget } from './MoveTarget.jsx';
 import { PublishButton } from './PublishButton.jsx';
 import { TitleField } from './TitleField.jsx';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible.js';
@@ -27,9 +26,8 @@ export function DraftEditor({ draft }) {
     const isOnline = useIsOnline();
     const isKeyboardVisible = useIsKeyboardVisible();
     const title = useTitleInput(draft);
-    const { rowActions, movingIndex, finishMove, cancelMove } = useItemActions(draft);
+    const { rowActions, move } = useItemActions(draft);
     const scrollProps = useScrollToNewItem(listRef, draft.itemIds.length);
-    const isMoving = movingIndex !== -1;
 
     function requestTitle() {
         title.requireTitle();
@@ -38,28 +36,23 @@ export function DraftEditor({ draft }) {
     }
 
     function renderRow({ item: itemId, index }) {
-        const moveTarget = isMoving && <MoveTarget index={index} onPress={() => finishMove(index)} />;
         return (
-            <View style={styles.row}>
-                {index < movingIndex && moveTarget}
-                <DraftItemRow
-                    itemId={itemId}
-                    index={index}
-                    isLast={index === draft.itemIds.length - 1}
-                    isSelected={index === movingIndex}
-                    actions={rowActions}
-                />
-                {index > movingIndex && moveTarget}
-            </View>
+            <DraftItemRow
+                itemId={itemId}
+                index={index}
+                isLast={index === draft.itemIds.length - 1}
+                actions={rowActions}
+                move={move}
+            />
         );
     }
 
-    const footer = isMoving ? (
+    const footer = move ? (
         <>
             <Text variant="caption" color="secondaryText" role="status" isCentered>
-                Choose a new place for item {movingIndex + 1}
+                Choose a new place for item {move.fromIndex + 1}
             </Text>
-            <Button label="Cancel" variant="secondary" onPress={cancelMove} />
+            <Button label="Cancel" variant="secondary" onPress={move.cancelMove} />
         </>
     ) : (
         <>
@@ -97,7 +90,7 @@ export function DraftEditor({ draft }) {
                         {!isOnline && (
                             <Notice
                                 icon={faCloud}
-                                message="You’re offline. This draft is saved on your phone, and uploads when you’re back online."
+                                message="You’re offline. This draft is safe on your phone, and will upload later."
                             />
                         )}
                     </View>
@@ -118,5 +111,4 @@ export function DraftEditor({ draft }) {
 const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingHorizontal: SHAPE.screenPadding, paddingBottom: 6 },
     listHeader: { gap: 12, marginBottom: 14 },
-    row: { gap: 10, paddingBottom: 10 },
 });

@@ -3,12 +3,13 @@ import { formatDurationInWords, SECOND_MS, TICKET_LIFETIME_MS } from '@waxmark/c
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useDraftItem, useUploadProgress } from '../../state/index.js';
+import { useDraftItem, useIsOnline, useUploadProgress } from '../../state/index.js';
 import { IconButton } from '../../ui/IconButton.jsx';
 import { ItemRow } from '../../ui/items/ItemRow.jsx';
 import { Notice } from '../../ui/Notice.jsx';
 import { ProgressBar } from '../../ui/ProgressBar.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
+import { MoveTarget } from './MoveTarget.jsx';
 
 const STATUS_TEXTS = {
     recording: 'Recording…',
@@ -22,15 +23,18 @@ const STATUS_TEXTS = {
 const UNCLAIMED_TEXT = `Reconnect within ${formatDurationInWords(TICKET_LIFETIME_MS / SECOND_MS)} of the capture to keep its time.`;
 
 /** Subscribes to its own item and progress, so that an upload re-renders this row alone. */
-export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, isSelected, actions }) {
+export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, actions, move }) {
     const styles = useStyles();
     const item = useDraftItem(itemId);
     const progress = useUploadProgress(itemId);
+    const isOnline = useIsOnline();
     if (!item) {
         return null;
     }
     const hasFailed = item.status === 'failed';
     const needsAction = hasFailed || item.canRetry;
+    const isSelected = move?.fromIndex === index;
+    const moveHere = move && !isSelected ? () => move.finishMove(index) : null;
 
     const menuButton = (
         <IconButton
@@ -61,11 +65,13 @@ export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, 
         <ItemRow
             item={item}
             index={index}
-            status={describeStatus(item, progress)}
-            trailing={menuButton}
+            status={describeStatus(item, { progress, isOnline })}
+            trailing={
+                moveHere ? <MoveTarget fromIndex={move.fromIndex} toIndex={index} onPress={moveHere} /> : menuButton
+            }
             footer={notices}
-            style={isSelected && styles.selected}
-            onPress={() => actions.openItem(item, index)}
+            style={[styles.row, isSelected && styles.selected]}
+            onPress={moveHere ?? (() => actions.openItem(item, index))}
         >
             {item.status === 'uploading' && (
                 <ProgressBar fraction={progress} label={`Upload of item ${index + 1}`} style={styles.progressBar} />
@@ -74,20 +80,25 @@ export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, 
     );
 });
 
-function describeStatus({ origin, status, statusMessage, canRetry }, progress) {
+function describeStatus({ origin, status, statusMessage, canRetry, source, text }, { progress, isOnline }) {
     if (status === 'uploading') {
         return `Uploading ${Math.round(progress * 100)}%`;
     }
-    if (status === 'waiting' && statusMessage && !canRetry) {
-        return origin === 'pending' ? UNCLAIMED_TEXT : statusMessage;
+    if (status !== 'waiting' || canRetry) {
+        return STATUS_TEXTS[status];
     }
-    return STATUS_TEXTS[status];
+    const isOnThisPhone = Boolean(source ?? text);
+    if (!isOnline && isOnThisPhone) {
+        return origin === 'pending' ? UNCLAIMED_TEXT : 'Saved on this phone';
+    }
+    return statusMessage ?? STATUS_TEXTS.waiting;
 }
 
 const useStyles = createThemedStyles((colors) => ({
+    row: { marginBottom: 10 },
     menuButton: { alignSelf: 'stretch' },
     // Drawn in the row's padding, so that the rows below do not shift as each upload starts and ends.
-    progressBar: { position: 'absolute', left: 0, right: 0, bottom: -5, height: 3 },
+    progressBar: { position: 'absolute', left: 0, right: 0, bottom: -6, height: 4 },
     notices: { gap: 8, paddingHorizontal: 10, paddingBottom: 10 },
     selected: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
 }));

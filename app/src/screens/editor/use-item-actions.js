@@ -10,8 +10,8 @@ import { useDraftActions } from '../../state/index.js';
 import { useDialogs } from '../../ui/DialogHost.jsx';
 
 /**
- * Returns `rowActions`, whose identity is stable so that memoized rows do not re-render, and the state of "Move
- * to…": `movingIndex` (-1 unless an item is being moved), `finishMove(toIndex)` and `cancelMove()`.
+ * Returns `rowActions`, whose identity is stable so that memoized rows do not re-render, and `move`, which is
+ * `{ fromIndex, finishMove(toIndex), cancelMove() }` after "Move to…" has been chosen, and otherwise null.
  */
 export function useItemActions({ id: recordId, itemIds }) {
     const navigation = useNavigation();
@@ -58,12 +58,9 @@ export function useItemActions({ id: recordId, itemIds }) {
         moveItem(movingItemId, toIndex).catch(showFailure);
     }
 
-    return {
-        rowActions,
-        movingIndex: itemIds.indexOf(movingItemId),
-        finishMove,
-        cancelMove: () => setMovingItemId(null),
-    };
+    const fromIndex = itemIds.indexOf(movingItemId);
+    const move = fromIndex === -1 ? null : { fromIndex, finishMove, cancelMove: () => setMovingItemId(null) };
+    return { rowActions, move };
 }
 
 function buildMenu(item, index, isLast) {

@@ -29,13 +29,13 @@ export function LabelSummary({ itemCount, liveCount, downgrades }) {
 function LabelCount({ origin, count }) {
     return (
         <View accessible role="group" aria-label={`${count} ${ORIGIN_LABELS[origin]}`} style={styles.count}>
+            <Text variant="title">{count}</Text>
             <OriginLabel origin={origin} />
-            <Text variant="heading">{count}</Text>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-    count: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10, maxWidth: '100%' },
+    counts: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 12 },
+    count: { flexGrow: 1, maxWidth: '100%' },
 });

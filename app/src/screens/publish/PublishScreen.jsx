@@ -78,11 +78,12 @@ export function PublishScreen({ navigation, route }) {
         );
     }
 
-    const refusal = draft ? (readiness.blocker ?? publishError) : draftError;
-    const canSeal = draft !== null && !readiness.blocker;
+    const blocker = draft ? readiness.blocker : draftError;
+    const canSeal = draft !== null && !blocker;
     const footer = (
         <>
-            {refusal && <Notice tone="error" message={refusal.message} />}
+            {publishError && <Notice tone="error" message={publishError.message} />}
+            {blocker && blocker.code !== publishError?.code && <Notice tone="warning" message={blocker.message} />}
             <Button
                 label="Seal record"
                 leading={canSeal && <Mark size={22} discColor="onBrand" letterColor="brand" />}

@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/EmptyState.jsx';
 import { LinkCard } from '../../ui/LinkCard.jsx';
 import { Notice } from '../../ui/Notice.jsx';
 import { Screen } from '../../ui/Screen.jsx';
+import { Text } from '../../ui/Text.jsx';
 import { useAction } from '../../ui/use-action.js';
 import { SealStamp } from './SealStamp.jsx';
 
@@ -50,7 +51,15 @@ export function PublishedScreen({ navigation, route }) {
     return (
         <Screen footer={footer} contentStyle={styles.content}>
             {link.verdict === 'sealed' ? (
-                <EmptyState illustration={<SealStamp />} title="Your record is sealed" message={link.title} />
+                <View style={styles.confirmation}>
+                    <SealStamp />
+                    <Text variant="title" role="heading" isCentered style={styles.heading}>
+                        Your record is sealed
+                    </Text>
+                    <Text color="secondaryText" numberOfLines={2} isCentered>
+                        {link.title}
+                    </Text>
+                </View>
             ) : (
                 <EmptyState {...CHECK_FAILURES[link.verdict]}>
                     <Button label="View record" onPress={() => navigation.replace('RecordDetail', { recordId })} />
@@ -63,6 +72,8 @@ export function PublishedScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
     content: { gap: 0, paddingBottom: 4 },
+    confirmation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 14 },
+    heading: { marginTop: 16 },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
     button: { flexGrow: 1 },
 });

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '../Card.jsx';
 import { Text } from '../Text.jsx';
+import { createThemedStyles } from '../theme.js';
 import { Touchable } from '../Touchable.jsx';
 import { describeCaptureTime, describeKind, describeOrigin, getNoteExcerpt } from './item-text.js';
 import { ItemThumbnail } from './ItemThumbnail.jsx';
@@ -12,6 +13,7 @@ import { OriginLabel } from './OriginLabel.jsx';
  * Controls belong in `trailing` or `footer`, because a screen reader cannot reach a button inside the row's own.
  */
 export function ItemRow({ item, index, status, trailing, footer, style, onPress, children }) {
+    const styles = useStyles();
     const kindText = describeKind(item);
     const captureTime = describeCaptureTime(item);
     const excerpt = getNoteExcerpt(item);
@@ -24,7 +26,14 @@ export function ItemRow({ item, index, status, trailing, footer, style, onPress,
                     style={[styles.button, !trailing && styles.fullWidthButton]}
                     onPress={onPress}
                 >
-                    <ItemThumbnail kind={item.kind} source={item.thumbnailSource} size={68} />
+                    <View>
+                        <ItemThumbnail kind={item.kind} source={item.thumbnailSource} size={68} />
+                        <View style={styles.number}>
+                            <Text variant="badge" color="secondaryText" maxFontSizeMultiplier={1.5}>
+                                {index + 1}
+                            </Text>
+                        </View>
+                    </View>
                     <View style={styles.summary}>
                         <OriginLabel origin={item.origin} />
                         {Boolean(captureTime) && <Text variant="mono">{captureTime.replace(' UTC', '\u00A0UTC')}</Text>}
@@ -46,9 +55,20 @@ export function ItemRow({ item, index, status, trailing, footer, style, onPress,
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
     row: { flexDirection: 'row', alignItems: 'center' },
     button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10, paddingLeft: 10 },
     fullWidthButton: { paddingRight: 10 },
     summary: { flex: 1, gap: 3 },
-});
+    number: {
+        position: 'absolute',
+        top: -1,
+        left: -1,
+        minWidth: 21,
+        alignItems: 'center',
+        paddingHorizontal: 5,
+        paddingVertical: 2,
+        borderBottomRightRadius: 9,
+        backgroundColor: colors.card,
+    },
+}));

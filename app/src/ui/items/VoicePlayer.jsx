@@ -3,7 +3,7 @@ import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import Slider from '@react-native-community/slider';
-import { formatDuration } from '@waxmark/core';
+import { formatDuration, KIND_NAMES } from '@waxmark/core';
 import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useState } from 'react';
@@ -52,6 +52,7 @@ export function VoicePlayer({ item, onError }) {
         <View style={styles.container}>
             <View style={styles.artwork}>
                 <Icon icon={KIND_ICONS.voice} size={44} color="brand" style={styles.artworkIcon} />
+                <Text variant="title">{KIND_NAMES.voice}</Text>
             </View>
             <Slider
                 accessibilityLabel="Playback position"
@@ -99,7 +100,7 @@ export function VoicePlayer({ item, onError }) {
 
 const useStyles = createThemedStyles((colors) => ({
     container: { flex: 1, padding: SHAPE.screenPadding, paddingTop: 0 },
-    artwork: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+    artwork: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16, overflow: 'hidden' },
     artworkIcon: { padding: 42, borderRadius: 64, backgroundColor: colors.brandTint },
     slider: { flexGrow: 0, flexBasis: SHAPE.touchTarget, height: SHAPE.touchTarget },
     times: { flexDirection: 'row', justifyContent: 'space-between' },
