@@ -7,6 +7,9 @@ import { buildViewer } from '@waxmark/viewer/build';
 import { startAppBrowser } from '../support/app-browser.js';
 import { launchChromium } from '../support/chromium.js';
 import { startTestServer } from '../support/test-server.js';
+import { captureAccountScenes } from './account-scenes.js';
+import { captureEditorScenes } from './editor-scenes.js';
+import { captureWebScenes } from './web-scenes.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '..', '..', 'screenshots');
 const COLOR_SCHEMES = ['dark', 'light'];
@@ -20,8 +23,8 @@ const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 const LAYOUT_DELAY_MS = 150;
 
 const GROUPS = {
-    account: async (server) => captureAppGroup(server, (await import('./account-scenes.js')).captureAccountScenes),
-    editor: async (server) => captureAppGroup(server, (await import('./editor-scenes.js')).captureEditorScenes),
+    account: (server) => captureAppGroup(server, captureAccountScenes),
+    editor: (server) => captureAppGroup(server, captureEditorScenes),
     web: captureWebGroup,
 };
 
@@ -46,20 +49,13 @@ async function captureAppGroup(server, captureScenes) {
     const appBrowser = await startAppBrowser();
     const saveScreenshots = createScreenshotSaver({ viewports: PHONE_VIEWPORTS, fullPage: false });
     try {
-        await captureScenes({
-            server,
-            appBrowser,
-            browser: appBrowser.browser,
-            appUrl: appBrowser.url,
-            saveScreenshots,
-        });
+        await captureScenes({ server, appBrowser, saveScreenshots });
     } finally {
         await appBrowser.close();
     }
 }
 
 async function captureWebGroup(server) {
-    const { captureWebScenes } = await import('./web-scenes.js');
     await buildViewer();
     const browser = await launchChromium();
     const saveScreenshots = createScreenshotSaver({

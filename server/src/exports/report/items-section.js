@@ -26,6 +26,9 @@ const ITEM_GAP = 14;
 const MIN_TEXT_HEIGHT = 32;
 const NOTE_INDENT = 12;
 
+// PDFKit takes quadratic time to wrap a word that is longer than a line.
+const LONG_WORD_SEGMENT = /[^ \n]{250}(?=[^ \n])| {250}/gu;
+
 // Two photos fit on a page.
 const MAX_PHOTO_HEIGHT = 286;
 
@@ -67,12 +70,8 @@ function writeRecording(document, item) {
 function writeNote(document, item) {
     writeHeader(document, item, MIN_TEXT_HEIGHT);
     const start = { pageIndex: getLastPageIndex(document), y: document.y };
-    // Inter's contextual alternates would turn "->" into an arrow and "3x4" into a multiplication.
-    writeText(document, markUnprintable(item.text, 'body'), TEXT_STYLES.body, {
-        x: LEFT + NOTE_INDENT,
-        lineGap: 3,
-        features: { calt: false },
-    });
+    const text = markUnprintable(item.text.replace(LONG_WORD_SEGMENT, '$&\n'), 'body');
+    writeText(document, text, TEXT_STYLES.body, { x: LEFT + NOTE_INDENT, lineGap: 3 });
     const end = { pageIndex: getLastPageIndex(document), y: document.y };
 
     for (let pageIndex = start.pageIndex; pageIndex <= end.pageIndex; pageIndex += 1) {
