@@ -27,6 +27,8 @@ export class HashingPool {
             niceIncrement,
             // The workers load no decorators, so they do not need the parent's loader hooks.
             execArgv: [],
+            // An idle worker's event loop has to keep running, to notice that an S3 server closed a connection.
+            atomics: 'disabled',
             recordTiming: false,
         });
         this.#threads.on('error', (error) => logger.error({ err: error }, 'hashing worker failed'));

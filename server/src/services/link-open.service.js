@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS, SLUG_PATTERN } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
 import { AccessTokensService } from '../cryptography/access-tokens.service.js';
+import { SharedPasses } from '../hashing/shared-passes.js';
 import { ApiError, NotFoundError, ServiceUnavailableError } from '../http/api-error.js';
 import { CLOCK } from '../injection-tokens.js';
 import { assertLinkAvailable } from '../links/link-state.js';
@@ -37,6 +38,8 @@ const MAX_ACTIVE_OPEN_COUNT = 4000;
 export class LinkOpenService {
     #activeOpenCount = 0;
     #viewerRepliesByResult = new WeakMap();
+    // Concurrent opens of one link share its lookup under the same rule as its hashing.
+    #slugLookups = new SharedPasses((slug) => this.#findRecordBySlug(slug));
 
     constructor(dataSource, recordCheck, linkPasswords, receipts, mediaAccess, accessTokens, rateLimits, clock) {
         this.dataSource = dataSource;
@@ -80,7 +83,7 @@ export class LinkOpenService {
     }
 
     async #openAsViewer({ slug, password, visit, viewer }, checkOptions) {
-        const record = await this.#findRecordBySlug(slug);
+        const record = await this.#slugLookups.joinNextPass(slug);
         assertLinkAvailable(record, { isOwner: false, now: this.clock.now() });
 
         const hasPassword = record.passwordHash !== null;

@@ -3,32 +3,28 @@ import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
+import { KeyedBatcher } from '../database/keyed-batcher.js';
 import { loadPage } from '../database/pagination.js';
 import { ViewReceipt } from '../database/schemas/view-receipt.schema.js';
 import { ApiError } from '../http/api-error.js';
 import { CLOCK } from '../injection-tokens.js';
-import { KeyedMutex } from '../links/keyed-mutex.js';
 import { findCountry, getBrowserFamily } from '../links/viewer-description.js';
 import { findOwnedRecord } from './record-access.js';
 
 @Injectable()
 @Dependencies(DataSource, CLOCK)
 export class ReceiptsService {
-    #insertMutex = new KeyedMutex();
-    #openBatchesByRecordId = new Map();
+    // Inserts for one record would otherwise queue on the lock of its row in receipt_counts.
+    #insertBatcher = new KeyedBatcher((receipts) => this.#insertReceipts(receipts));
 
     constructor(dataSource, clock) {
         this.dataSource = dataSource;
         this.clock = clock;
     }
 
-    /**
-     * Resolves once the receipt is committed. Inserts for one record contend for its row of counts, so the receipts
-     * that arrive during one insert all go into the next.
-     */
+    /** Resolves once the receipt is committed. */
     addReceipt(recordId, { address, userAgent }, { passwordOk }) {
-        const batch = this.#openBatchesByRecordId.get(recordId) ?? this.#openBatch(recordId);
-        batch.receipts.push({
+        return this.#insertBatcher.submitValue(recordId, {
             id: randomUUID(),
             recordId,
             openedAt: this.clock.now(),
@@ -36,7 +32,6 @@ export class ReceiptsService {
             userAgentFamily: getBrowserFamily(userAgent),
             passwordOk,
         });
-        return batch.pendingInsert;
     }
 
     /** Returns `{ rows, nextCursor, openCount, wrongPasswordCount }`. `passwordOk` filters the rows if it is given. */
@@ -57,19 +52,12 @@ export class ReceiptsService {
         return { ...page, ...counts };
     }
 
-    #openBatch(recordId) {
-        const receipts = [];
-        const pendingInsert = this.#insertMutex.runExclusive(recordId, async () => {
-            this.#openBatchesByRecordId.delete(recordId);
-            // The locked subquery inserts nothing for a purged record, where the foreign key would raise an error.
-            await this.dataSource.query(
-                `INSERT INTO view_receipts SELECT * FROM json_populate_recordset(NULL::view_receipts, $2)
-                 WHERE EXISTS (SELECT FROM records WHERE id = $1 FOR KEY SHARE)`,
-                [recordId, JSON.stringify(receipts)],
-            );
-        });
-        const batch = { receipts, pendingInsert };
-        this.#openBatchesByRecordId.set(recordId, batch);
-        return batch;
+    /** The locked subquery skips the receipts of a purged record, for which the foreign key would raise an error. */
+    async #insertReceipts(receipts) {
+        await this.dataSource.query(
+            `INSERT INTO view_receipts SELECT * FROM json_populate_recordset(NULL::view_receipts, $2)
+             WHERE EXISTS (SELECT FROM records WHERE id = $1 FOR KEY SHARE)`,
+            [receipts[0].recordId, JSON.stringify(receipts)],
+        );
     }
 }
