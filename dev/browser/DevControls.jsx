@@ -14,7 +14,7 @@ export function DevControls({ apiUrl }) {
             <DevSwitch name="isOffline" label="Airplane mode" />
             <DevSwitch name="isStorageFull" label="Full storage" />
             <label>
-                Store purchases
+                Billing
                 <select value={billingOutcome} onChange={(event) => setDevValue('billingOutcome', event.target.value)}>
                     {Object.entries(BILLING_OUTCOMES).map(([outcome, label]) => (
                         <option key={outcome} value={outcome} label={label} />

@@ -74,10 +74,8 @@ export async function loadBrowserFiles() {
         async deleteTemporaryFile(uri) {
             URL.revokeObjectURL(uri);
         },
-        async getFreeBytes() {
-            const { quota, usage } = await navigator.storage.estimate();
-            return getDevValue('isStorageFull') ? 0 : quota - usage;
-        },
+        // Object URLs do not outlive the page.
+        async deleteTemporaryFiles() {},
     };
 }
 

@@ -12,7 +12,10 @@ html.framed {
     --phone-width: 390px;
     --bezel-width: 10px;
     --controls-width: 260px;
-    --frame-left: min(50vw - var(--phone-width) / 2, 100vw - var(--phone-width) - var(--controls-width) - 80px);
+    --frame-left: min(
+        50vw - var(--phone-width) / 2 - var(--bezel-width),
+        100vw - var(--phone-width) - var(--controls-width) - 80px
+    );
     display: flex;
     align-items: center;
     overflow: hidden;

@@ -19,4 +19,6 @@ export const browserSharing = {
         URL.revokeObjectURL(link.href);
         recordDevEvent({ type: 'share-download', url, fileName });
     },
+    // The browser keeps no copy of a download.
+    async deleteDownloads() {},
 };

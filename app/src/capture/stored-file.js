@@ -3,7 +3,7 @@ import { FileRefusedError } from './file-refused-error.js';
 export const BLOCK_BYTES = 64 * 1024;
 
 /** Random access to one of `device.files`, in bounded memory. Small reads share one cached block. */
-export async function openStoredFile(files, fileName) {
+async function openStoredFile(files, fileName) {
     const size = await files.getSize(fileName);
     if (!size) {
         throw new FileRefusedError('empty-file');
@@ -45,6 +45,15 @@ export async function openStoredFile(files, fileName) {
     return { fileName, size, readBytes, readView, readLatin1, writeBytes, writeZeros };
 }
 
+/** Returns the result of `processFile(storedFile)`. A read past the end of a structure means a damaged file. */
+export async function processStoredFile(files, fileName, processFile) {
+    try {
+        return await processFile(await openStoredFile(files, fileName));
+    } catch (error) {
+        throw error instanceof RangeError ? new FileRefusedError('damaged-file') : error;
+    }
+}
+
 /**
  * Moves the cache file at `uri` into the documents, and returns the result of `processFile(storedFile)`. If that
  * throws, the file is deleted.
@@ -53,9 +62,9 @@ export async function adoptAndProcessFile(files, { uri, baseName }, processFile)
     let fileName = null;
     try {
         fileName = await files.adoptFile(uri, baseName);
-        return await processFile(await openStoredFile(files, fileName));
+        return await processStoredFile(files, fileName, processFile);
     } catch (error) {
         await (fileName ? files.deleteFile(fileName) : files.deleteTemporaryFile(uri));
-        throw error instanceof RangeError ? new FileRefusedError('damaged-file') : error;
+        throw error;
     }
 }

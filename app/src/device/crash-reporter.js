@@ -9,12 +9,12 @@ const STACK_FRAME_PATTERN = /^\s+at .*(:\d+:\d+\)?|\(native\))$/;
 
 /**
  * Returns `device.crashReports`. `sendError(error)` receives only errors built here, which hold no user text.
- * Reporting never throws.
+ * It is null in a build that reports nothing. Reporting never throws.
  */
 export function createCrashReporter(sendError) {
     async function sendSilently(buildError) {
         try {
-            await sendError(buildError());
+            await sendError?.(buildError());
         } catch {
             // A failure to report has nowhere to be reported, and must not affect the app.
         }

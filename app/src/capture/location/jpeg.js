@@ -60,24 +60,28 @@ async function removeMetadataSegment(file, { start, bodyStart, end }) {
     const orientation = identifier.startsWith(EXIF_IDENTIFIER)
         ? readOrientation(await file.readView(tiffStart, end - tiffStart))
         : null;
-    await file.writeZeros(bodyStart, end);
-    if (orientation) {
-        await file.writeBytes(bodyStart, buildOrientationExif(orientation));
-    } else {
+    // One write, so that an interrupted run cannot lose the orientation.
+    const body = new Uint8Array(end - bodyStart);
+    body.set(orientation ? buildOrientationExif(orientation) : []);
+    await file.writeBytes(bodyStart, body);
+    if (!orientation) {
         await file.writeBytes(start, [MARKER_PREFIX, MARKERS.unused]);
     }
 }
 
 /** Returns the orientation in the first directory of the TIFF structure `view`, or null. */
 function readOrientation(view) {
-    const isLittleEndian = view.getUint8(0) === 'I'.charCodeAt(0);
-    const directoryOffset = view.getUint32(4, isLittleEndian);
-    const entryCount = view.getUint16(directoryOffset, isLittleEndian);
-    for (let index = 0; index < entryCount; index += 1) {
-        const entryOffset = directoryOffset + 2 + index * IFD_ENTRY_BYTES;
-        if (view.getUint16(entryOffset, isLittleEndian) === ORIENTATION_TAG) {
-            return view.getUint16(entryOffset + 8, isLittleEndian);
+    try {
+        const isLittleEndian = view.getUint8(0) === 'I'.charCodeAt(0);
+        const directoryOffset = view.getUint32(4, isLittleEndian);
+        for (let index = 0; index < view.getUint16(directoryOffset, isLittleEndian); index += 1) {
+            const entryOffset = directoryOffset + 2 + index * IFD_ENTRY_BYTES;
+            if (view.getUint16(entryOffset, isLittleEndian) === ORIENTATION_TAG) {
+                return view.getUint16(entryOffset + 8, isLittleEndian);
+            }
         }
+    } catch {
+        // Decoders ignore malformed Exif data too, and the picture is still intact.
     }
     return null;
 }
