@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import pino from 'pino';
-import pinoHttp from 'pino-http';
 
 export function createLogger(level, destination) {
     return pino({ level, serializers: { err: serializeError } }, destination);
@@ -9,29 +8,22 @@ export function createLogger(level, destination) {
 
 /** Logs one line per request. It holds the route pattern and not the URL, which can contain a slug or a token. */
 export function createRequestLogger(logger) {
-    const buildEntry = (request, response, { responseTime }) => ({
-        method: request.method,
-        route: request.route?.path ?? null,
-        status: response.statusCode,
-        responseTime,
-    });
-    return pinoHttp({
-        logger,
-        quietReqLogger: true,
-        quietResLogger: true,
-        wrapSerializers: false,
-        serializers: { err: serializeError },
-        customAttributeKeys: { reqId: 'requestId' },
-        genReqId: assignRequestId,
-        customSuccessObject: buildEntry,
-        customErrorObject: (request, response, error, entry) => buildEntry(request, response, entry),
-    });
-}
-
-function assignRequestId(request, response) {
-    const requestId = randomUUID();
-    response.setHeader('X-Request-Id', requestId);
-    return requestId;
+    return (request, response, next) => {
+        const startTime = performance.now();
+        const requestId = randomUUID();
+        request.log = logger.child({ requestId });
+        response.setHeader('X-Request-Id', requestId);
+        response.once('close', () => {
+            const entry = {
+                method: request.method,
+                route: request.route?.path ?? null,
+                status: response.statusCode,
+                responseTime: Math.round(performance.now() - startTime),
+            };
+            request.log.info(entry, response.writableFinished ? 'request completed' : 'request aborted');
+        });
+        next();
+    };
 }
 
 /** Omits `error.message`, because the messages of PostgreSQL, SMTP servers and parsers quote their input. */
