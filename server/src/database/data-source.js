@@ -17,6 +17,8 @@ export async function openDatabase({ databaseUrl, role, logger }) {
         installExtensions: false,
         poolSize: 10,
         connectTimeoutMS: 10 * SECOND_MS,
+        // Without TCP keep-alive, a query on a connection that vanished without a reset would wait forever.
+        extra: { keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND_MS },
         poolErrorHandler: (error) => logger.warn({ err: error }, 'idle database connection failed'),
     });
     try {
