@@ -25,15 +25,17 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
                         {title}
                     </Text>
                     <Text color="secondaryText">{message}</Text>
+                    <View style={styles.buttons}>
+                        <Button
+                            label={confirmLabel}
+                            variant={isDestructive ? 'destructive' : 'primary'}
+                            onPress={() => onResult(true)}
+                        />
+                        {Boolean(cancelLabel) && (
+                            <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />
+                        )}
+                    </View>
                 </ScrollView>
-                <View style={styles.buttons}>
-                    <Button
-                        label={confirmLabel}
-                        variant={isDestructive ? 'destructive' : 'primary'}
-                        onPress={() => onResult(true)}
-                    />
-                    {Boolean(cancelLabel) && <Button label={cancelLabel} variant="secondary" onPress={cancelDialog} />}
-                </View>
             </View>
         </SafeAreaView>
     );
@@ -51,5 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
         backgroundColor: colors.card,
     },
     content: { gap: 8, padding: 20, paddingTop: 24 },
-    buttons: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
+    buttons: { gap: 8, marginTop: 12 },
 }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { Animated, BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
@@ -19,17 +20,25 @@ export function useDialogs() {
  * React Native's Modal is not used: iOS drops a navigation that starts while a Modal is being dismissed.
  */
 export function DialogHost({ children }) {
-    const [request, setRequest] = useState(null);
+    // A queue, so that an alert about a background failure does not replace an open question.
+    const [requests, setRequests] = useState([]);
+    const [activeRequest] = requests;
 
     const dialogs = useMemo(() => {
         function showOverlay(Component, props, cancelResult) {
             Keyboard.dismiss();
             return new Promise((resolve) => {
+                const request = {
+                    Component,
+                    props,
+                    onResult: closeOverlay,
+                    onCancel: () => closeOverlay(cancelResult),
+                };
                 function closeOverlay(result) {
-                    setRequest(null);
+                    setRequests((queue) => queue.filter((queuedRequest) => queuedRequest !== request));
                     resolve(result);
                 }
-                setRequest({ Component, props, onResult: closeOverlay, onCancel: () => closeOverlay(cancelResult) });
+                setRequests((queue) => [...queue, request]);
             });
         }
         return {
@@ -42,15 +51,16 @@ export function DialogHost({ children }) {
     return (
         <DialogContext value={dialogs}>
             {/* Not collapsable, or toggling aria-hidden would reparent the whole screen's native views. */}
-            <View aria-hidden={request !== null} collapsable={false} style={styles.content}>
+            <View aria-hidden={requests.length > 0} collapsable={false} style={styles.content}>
                 {children}
             </View>
-            {request && <Overlay {...request} />}
+            {activeRequest && <Overlay {...activeRequest} />}
         </DialogContext>
     );
 }
 
 function Overlay({ Component, props, onResult, onCancel }) {
+    const isFocused = useIsFocused();
     const [opacity] = useState(() => new Animated.Value(0));
     useAnnouncement(props.title);
 
@@ -61,7 +71,7 @@ function Overlay({ Component, props, onResult, onCancel }) {
     }, [opacity]);
 
     useEffect(() => {
-        if (Platform.OS !== 'android') {
+        if (Platform.OS !== 'android' || !isFocused) {
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -69,7 +79,7 @@ function Overlay({ Component, props, onResult, onCancel }) {
             return true;
         });
         return () => subscription.remove();
-    }, [onCancel]);
+    }, [isFocused, onCancel]);
 
     return (
         <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>

@@ -3,7 +3,7 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { COLORS } from '@waxmark/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { usePlatform } from '../state/index.js';
@@ -17,15 +17,20 @@ import { VerdictBanner } from './VerdictBanner.jsx';
 
 const QR_CODE_SIZES = { normal: 88, enlarged: 228 };
 
+// The narrowest window, at normal text size, in which the slug fits beside the QR code.
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
 /** A published record's verdict and link, with its QR code, Copy and Share. */
 export function LinkCard({ verdict, sealHash, url, title, expiresAt, hasPassword = false }) {
     const { device } = usePlatform();
     const { isCopied, copyText } = useClipboard();
     const [isEnlarged, setIsEnlarged] = useState(false);
+    const { width, fontScale } = useWindowDimensions();
+    const isStacked = isEnlarged || width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
     return (
         <Card isPadded={false}>
             <VerdictBanner verdict={verdict} sealHash={sealHash} />
-            <View style={[styles.link, isEnlarged && styles.enlargedLink]}>
+            <View style={[styles.link, isStacked && styles.stackedLink]}>
                 <Touchable
                     aria-label={isEnlarged ? 'Shrink the QR code' : 'Enlarge the QR code'}
                     style={styles.qrCode}
@@ -38,12 +43,10 @@ export function LinkCard({ verdict, sealHash, url, title, expiresAt, hasPassword
                     />
                 </Touchable>
                 <View style={styles.details}>
-                    <Text variant="mono" selectable isCentered={isEnlarged}>
-                        {url}
-                    </Text>
-                    <Text variant="caption" color="secondaryText" isCentered={isEnlarged}>
+                    <LinkText url={url} isCentered={isStacked} />
+                    <Text variant="caption" color="secondaryText" isCentered={isStacked}>
                         {describeLinkExpiry({ expiresAt })}
-                        {hasPassword && ' · Password'}
+                        {hasPassword && '\nPassword protected'}
                     </Text>
                 </View>
             </View>
@@ -66,12 +69,30 @@ export function LinkCard({ verdict, sealHash, url, title, expiresAt, hasPassword
     );
 }
 
+/** Wraps between the server's address and the slug, so that the slug stays on one line where it fits. */
+function LinkText({ url, isCentered }) {
+    const slugIndex = url.lastIndexOf('/') + 1;
+    return (
+        <View accessible aria-label={url} style={[styles.linkText, isCentered && styles.centeredLinkText]}>
+            <Text variant="mono" style={styles.linkPart}>
+                {url.slice(0, slugIndex)}
+            </Text>
+            <Text variant="mono" style={styles.linkPart}>
+                {url.slice(slugIndex)}
+            </Text>
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
-    link: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 14 },
-    enlargedLink: { flexDirection: 'column', alignItems: 'stretch' },
+    link: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 14 },
+    stackedLink: { flexDirection: 'column', alignItems: 'stretch' },
     // Dark on white in both themes: many scanners cannot read an inverted code.
     qrCode: { alignSelf: 'center', padding: 8, borderRadius: 10, backgroundColor: COLORS.light.card },
     details: { flexShrink: 1, gap: 4 },
+    linkText: { flexDirection: 'row', flexWrap: 'wrap' },
+    centeredLinkText: { justifyContent: 'center' },
+    linkPart: { maxWidth: '100%' },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, paddingHorizontal: 14, paddingBottom: 14 },
     button: { flexGrow: 1, minWidth: '45%', minHeight: 48 },
 });

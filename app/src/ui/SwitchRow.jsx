@@ -23,6 +23,7 @@ export function SwitchRow({ label, hint, value, isDisabled = false, onValueChang
                 trackColor={{ false: colors.outline, true: colors.brand }}
                 ios_backgroundColor={colors.outline}
                 thumbColor={colors.onBanner}
+                // React Native for Web ignores thumbColor while the switch is on.
                 activeThumbColor={colors.onBanner}
                 onValueChange={onValueChange}
             />

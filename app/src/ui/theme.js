@@ -5,8 +5,8 @@ export { SHAPE } from '@waxmark/core';
 
 // `outline` bounds fields and switches, and has the 3:1 contrast with `card` that WCAG 1.4.11 requires.
 const PALETTES = {
-    light: { ...COLORS.light, outline: '#96938A', scrim: 'rgba(17, 19, 25, 0.55)' },
-    dark: { ...COLORS.dark, outline: '#666B7E', scrim: 'rgba(0, 0, 0, 0.7)' },
+    light: { ...COLORS.light, outline: '#96938A', heroPanel: COLORS.light.brand, scrim: 'rgba(17, 19, 25, 0.55)' },
+    dark: { ...COLORS.dark, outline: '#666B7E', heroPanel: COLORS.dark.brandTint, scrim: 'rgba(0, 0, 0, 0.7)' },
 };
 
 /** Each weight is a family of its own, because Android does not select a run-time font by `fontWeight`. */

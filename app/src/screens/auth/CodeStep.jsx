@@ -28,7 +28,7 @@ export function CodeStep({ email, password = '', description, submitLabel, onSub
     }
 
     return (
-        <AuthStep title="Check your e-mail" description={description}>
+        <AuthStep title="Check your inbox" description={description}>
             <CodeField form={form} nextFieldName={needsPassword ? 'password' : undefined} />
             {needsPassword && <NewPasswordField form={form} label="New password" />}
             <SubmitButton form={form} label={submitLabel} />

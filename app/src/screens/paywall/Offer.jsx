@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { usePlans, useReopeningRecords } from '../../state/index.js';
+import { LoadErrorNotice } from '../../ui/LoadError.jsx';
 import { Notice } from '../../ui/Notice.jsx';
 import { Spinner } from '../../ui/Spinner.jsx';
 import { PurchaseForm } from './PurchaseForm.jsx';
@@ -21,11 +22,9 @@ export function Offer() {
     const error = catalog.error ?? reopening.error;
     if (error || catalog.plans.length === 0) {
         return (
-            <Notice
-                tone="error"
+            <LoadErrorNotice
                 message={error?.message ?? 'The store has no plans on sale just now.'}
-                actionLabel="Try again"
-                onAction={() => Promise.all([catalog.refresh(), reopening.refresh()])}
+                onRetry={() => Promise.all([catalog.refresh(), reopening.refresh()])}
             />
         );
     }

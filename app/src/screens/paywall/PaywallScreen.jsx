@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSession } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
@@ -6,16 +6,18 @@ import { Header } from '../../ui/Header.jsx';
 import { Mark } from '../../ui/Mark.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { Text } from '../../ui/Text.jsx';
+import { createThemedStyles } from '../../ui/theme.js';
 import { useAnnouncement } from '../../ui/use-announcement.js';
 import { Offer } from './Offer.jsx';
 import { ProFeatures } from './ProFeatures.jsx';
 
 const HEADLINES = {
-    free: { title: 'Waxmark Pro', subtitle: 'For when more is at stake.' },
+    free: { title: 'Waxmark Pro', subtitle: 'When more is at stake.' },
     pro: { title: 'You’re on Pro', subtitle: 'All of this is ready to use.' },
 };
 
 export function PaywallScreen({ navigation }) {
+    const styles = useStyles();
     const { tier } = useSession();
     const { title, subtitle } = HEADLINES[tier];
     const isPro = tier === 'pro';
@@ -24,23 +26,32 @@ export function PaywallScreen({ navigation }) {
         <Screen
             header={<Header isModal />}
             footer={isPro && <Button label="Continue" onPress={() => navigation.goBack()} />}
+            contentStyle={isPro && styles.centeredContent}
         >
-            <View style={styles.headline}>
-                <View style={styles.titles}>
-                    <Text variant="display" role="heading">
-                        {title}
-                    </Text>
-                    <Text color="secondaryText">{subtitle}</Text>
+            <View style={styles.panel}>
+                <View style={styles.headline}>
+                    <Mark size={52} discColor="onBanner" letterColor="heroPanel" />
+                    <View style={styles.titles}>
+                        <Text variant="title" color="onBanner" role="heading">
+                            {title}
+                        </Text>
+                        <Text variant="caption" color="onBanner">
+                            {subtitle}
+                        </Text>
+                    </View>
                 </View>
-                <Mark size={56} />
+                <View style={styles.rule} />
+                <ProFeatures />
             </View>
-            <ProFeatures />
             {!isPro && <Offer />}
         </Screen>
     );
 }
 
-const styles = StyleSheet.create({
-    headline: { flexDirection: 'row', alignItems: 'center' },
-    titles: { flex: 1 },
-});
+const useStyles = createThemedStyles((colors) => ({
+    centeredContent: { justifyContent: 'center' },
+    panel: { gap: 16, padding: 20, borderRadius: 24, backgroundColor: colors.heroPanel },
+    headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+    titles: { maxWidth: '100%' },
+    rule: { height: 1, backgroundColor: colors.onBanner, opacity: 0.2 },
+}));

@@ -6,12 +6,10 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMicrophone } from '@fortawesome/free-solid-svg-icons/faMicrophone';
 import { faVideo } from '@fortawesome/free-solid-svg-icons/faVideo';
 import { formatBytes, formatDurationInWords, LIMITS } from '@waxmark/core';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../ui/Card.jsx';
 import { Icon } from '../../ui/Icon.jsx';
 import { Text } from '../../ui/Text.jsx';
-import { createThemedStyles } from '../../ui/theme.js';
 
 const { maxVideoSec, maxVoiceSec, maxItems, maxBytesPerItem } = LIMITS.pro;
 
@@ -26,22 +24,23 @@ const FEATURES = [
 ];
 
 export function ProFeatures() {
-    const styles = useStyles();
     return (
-        <Card role="list" style={styles.card}>
+        <View role="list" style={styles.list}>
             {FEATURES.map(({ icon, label }) => (
                 <View key={label} role="listitem" style={styles.feature}>
-                    <Icon icon={icon} size={16} color="brand" style={styles.icon} />
-                    <Text style={styles.label}>{label}</Text>
+                    <Icon icon={icon} size={16} color="onBanner" style={styles.icon} />
+                    <Text color="onBanner" style={styles.label}>
+                        {label}
+                    </Text>
                 </View>
             ))}
-        </Card>
+        </View>
     );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-    card: { gap: 10, padding: 14 },
+const styles = StyleSheet.create({
+    list: { gap: 16, paddingVertical: 2 },
     feature: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-    icon: { padding: 8, borderRadius: 10, backgroundColor: colors.brandTint },
+    icon: { opacity: 0.75 },
     label: { flex: 1, fontSize: 15, lineHeight: 20 },
-}));
+});

@@ -11,7 +11,7 @@ import { PlanOption } from './PlanOption.jsx';
 
 // The outcomes that leave the user on Free without being errors.
 const OUTCOME_MESSAGES = {
-    cancelled: 'Purchase cancelled. You haven’t been charged.',
+    cancelled: 'Cancelled. You haven’t been charged.',
     'nothing-to-restore': 'This store account has no subscription to restore.',
 };
 
@@ -64,7 +64,7 @@ export function PurchaseForm({ plans }) {
 }
 
 const styles = StyleSheet.create({
-    form: { flexGrow: 1, justifyContent: 'flex-end', gap: 12 },
-    plans: { gap: 8 },
+    form: { flexGrow: 1, gap: 12 },
+    plans: { flexGrow: 1, gap: 8 },
     links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 32, marginTop: -8 },
 });

@@ -11,7 +11,7 @@ export function CheckNotice({ verdict, check }) {
     }
     if (verdict === 'unverifiable') {
         const causes = check.error ? [check.error.message] : problemSentences;
-        const sentences = ['The seal couldn’t be checked. That doesn’t mean anything has changed.', ...causes];
+        const sentences = ['The seal couldn’t be checked just now.', ...causes];
         return (
             <Notice
                 tone="warning"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useSession } from '../../state/index.js';
+import { isReopenedByUpgrade, useSession } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
 import { Card } from '../../ui/Card.jsx';
 import { describeLinkExpiry } from '../../ui/format-dates.js';
@@ -12,14 +12,14 @@ import { VerdictBanner } from '../../ui/VerdictBanner.jsx';
 export function ExpiredLinkCard({ record, verdict, sealHash }) {
     const navigation = useNavigation();
     const { tier } = useSession();
-    const canReopen = tier === 'free' && (record.branding || record.permanent);
+    const canReopen = tier === 'free' && isReopenedByUpgrade(record);
     return (
         <Card isPadded={false}>
             <VerdictBanner verdict={verdict} sealHash={sealHash} />
             <View style={styles.content}>
                 <Text variant="bodyStrong">{describeLinkExpiry(record)}</Text>
                 <Text variant="caption" color="secondaryText">
-                    Nobody can open the link now. Nothing was deleted: you can still see the items and share a copy.
+                    Nobody can open it now. Nothing was deleted, and you can still share a copy.
                 </Text>
                 {canReopen && (
                     <Button

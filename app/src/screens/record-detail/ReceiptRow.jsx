@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
         paddingVertical: 14,
     },
     visitor: { flexShrink: 1 },
-    credit: { alignSelf: 'flex-end', justifyContent: 'center' },
+    credit: { alignSelf: 'center', justifyContent: 'center', marginVertical: -10 },
     creditLabel: { textDecorationLine: 'underline' },
 });

@@ -1,7 +1,7 @@
 import { useReceipts } from '../../state/index.js';
 import { Card } from '../../ui/Card.jsx';
 import { Header } from '../../ui/Header.jsx';
-import { Notice } from '../../ui/Notice.jsx';
+import { LoadErrorNotice } from '../../ui/LoadError.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { ScreenList } from '../../ui/ScreenList.jsx';
 import { Text } from '../../ui/Text.jsx';
@@ -25,11 +25,7 @@ export function ReceiptsScreen({ route }) {
         <Screen
             isScrollable={false}
             header={<Header title={title} />}
-            footer={
-                error && (
-                    <Notice tone="error" message={error.message} actionLabel="Try again" onAction={() => refresh()} />
-                )
-            }
+            footer={error && <LoadErrorNotice message={error.message} onRetry={refresh} />}
         >
             <ScreenList
                 data={receipts}
@@ -40,13 +36,11 @@ export function ReceiptsScreen({ route }) {
                 )}
                 isLoadingMore={isLoading || isLoadingMore}
                 ListHeaderComponent={
-                    <>
-                        <Text variant="caption" color="secondaryText">
-                            {description}
-                        </Text>
-                        <CountryCredit receipts={receipts} />
-                    </>
+                    <Text variant="caption" color="secondaryText">
+                        {description}
+                    </Text>
                 }
+                footer={<CountryCredit receipts={receipts} />}
                 onEndReached={() => loadMore()}
                 onRefresh={refresh}
             />

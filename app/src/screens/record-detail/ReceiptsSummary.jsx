@@ -34,11 +34,14 @@ export function ReceiptsSummary({ recordId, opens }) {
     const { openCount, wrongPasswordCount } = opens;
     const latestReceipts = opens.receipts.slice(0, LATEST_RECEIPT_COUNT);
     return (
-        <Section title={openCount === 0 ? 'Not opened yet' : `Opened ${formatCount(openCount, 'time')}`}>
+        <Section
+            title={openCount === 0 ? 'Not opened yet' : `Opened ${formatCount(openCount, 'time')}`}
+            trailing={<CountryCredit receipts={latestReceipts} />}
+        >
             <ListCard>
                 {openCount === 0 && (
                     <Text variant="caption" color="secondaryText" style={styles.placeholder}>
-                        Each time someone opens the link, it is listed here.
+                        Each open of the link will be listed here.
                     </Text>
                 )}
                 {latestReceipts.map((receipt) => (
@@ -61,7 +64,6 @@ export function ReceiptsSummary({ recordId, opens }) {
                     />
                 )}
             </ListCard>
-            <CountryCredit receipts={latestReceipts} />
         </Section>
     );
 }
@@ -73,7 +75,7 @@ function UnavailableReceipts({ tier, opens }) {
             <ListRow
                 icon={faEye}
                 label="See when it was opened"
-                hint="With Pro, earlier opens too"
+                hint="Pro lists every open, even past ones"
                 trailingIcon={faChevronRight}
                 onPress={() => navigation.navigate('Paywall')}
             />

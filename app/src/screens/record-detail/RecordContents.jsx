@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text.jsx';
 import { CheckedItem } from './CheckedItem.jsx';
 import { CheckNotice } from './CheckNotice.jsx';
 import { ExpiredLinkCard } from './ExpiredLinkCard.jsx';
-import { ExportSection } from './ExportSection.jsx';
+import { ExportButtons } from './ExportButtons.jsx';
 import { ReceiptsSummary } from './ReceiptsSummary.jsx';
 
 const MAX_SKELETON_ROW_COUNT = 3;
@@ -50,8 +50,8 @@ export function RecordContents({ record, onRefresh }) {
                 <LinkCard {...record} title={title} verdict={verdict} sealHash={sealHash} />
             )}
             <CheckNotice verdict={verdict} check={check} />
+            {(isChecking || verdict === 'sealed') && <ExportButtons recordId={record.id} isDisabled={isChecking} />}
             <ReceiptsSummary recordId={record.id} opens={opens} />
-            <ExportSection recordId={record.id} isSealed={verdict === 'sealed'} />
             <Section title={formatCount(result?.sealed ? items.length : record.itemCount, 'item')} />
         </View>
     );

@@ -14,7 +14,7 @@ import { RecordContents } from './RecordContents.jsx';
 export function RecordDetailScreen({ navigation, route }) {
     const { record, error, refresh } = useRecord(route.params.recordId);
 
-    if (error?.status === 404) {
+    if (error?.code === 'not-found') {
         return (
             <Screen header={<Header />}>
                 <EmptyState icon={faTrashCan} title="Record deleted" message="Its link no longer works.">
@@ -27,7 +27,7 @@ export function RecordDetailScreen({ navigation, route }) {
         return (
             <Screen header={<Header />}>
                 {error ? (
-                    <LoadError title="Couldn’t load this record" error={error} onRetry={refresh} />
+                    <LoadError title="Couldn’t load this record" message={error.message} onRetry={refresh} />
                 ) : (
                     <Spinner label="Loading the record" size="large" style={styles.spinner} />
                 )}

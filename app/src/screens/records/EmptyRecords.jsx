@@ -11,7 +11,7 @@ export function EmptyRecords({ searchText, isLoading, error, onRetry }) {
         return <SkeletonRows label="Loading records" rowCount={4} />;
     }
     if (error) {
-        return <LoadError title="Couldn’t load records" error={error} onRetry={onRetry} />;
+        return <LoadError title="Couldn’t load records" message={error.message} onRetry={onRetry} />;
     }
     if (searchText.trim() !== '') {
         return (

@@ -1,3 +1,4 @@
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { formatCount } from '@waxmark/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge.jsx';
 import { Card } from '../../ui/Card.jsx';
 import { describeLinkExpiry, formatLocalDate } from '../../ui/format-dates.js';
+import { Icon } from '../../ui/Icon.jsx';
 import { ItemThumbnail } from '../../ui/items/ItemThumbnail.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { Touchable } from '../../ui/Touchable.jsx';
@@ -19,24 +21,28 @@ export const RecordRow = memo(function RecordRow({ record, onOpen }) {
     const title = record.title || 'Untitled record';
     const badge = STATUS_BADGES[record.status];
     const summary = `${formatCount(record.itemCount, 'item')} · ${formatLocalDate(record.createdAt)}`;
-    const detail = record.status === 'draft' ? describeDraft(record) : describeLink(record);
+    const detail = record.status === 'draft' ? describeDraft(record) : { text: describeLinkExpiry(record) };
+    const nameParts = [title, badge.label, summary, detail.text, record.hasPassword && 'Password protected'];
     return (
-        <Touchable aria-label={[title, badge.label, summary, detail.text].join(', ')} onPress={() => onOpen(record)}>
+        <Touchable aria-label={nameParts.filter(Boolean).join(', ')} onPress={() => onOpen(record)}>
             <Card style={styles.card}>
                 <ItemThumbnail kind={record.thumbnailSource ? 'photo' : 'note'} source={record.thumbnailSource} />
                 <View style={styles.content}>
                     <Text variant="bodyStrong" color={record.title ? 'text' : 'secondaryText'} numberOfLines={3}>
                         {title}
                     </Text>
-                    <View style={styles.summary}>
+                    <View style={styles.line}>
                         <Badge {...badge} />
-                        <Text variant="caption" color="secondaryText">
+                        <Text variant="caption" color="secondaryText" style={styles.caption}>
                             {summary}
                         </Text>
                     </View>
-                    <Text variant="caption" color={detail.color ?? 'secondaryText'}>
-                        {detail.text}
-                    </Text>
+                    <View style={styles.line}>
+                        <Text variant="caption" color={detail.color ?? 'secondaryText'} style={styles.caption}>
+                            {detail.text}
+                        </Text>
+                        {record.hasPassword && <Icon icon={faLock} size={12} color="secondaryText" />}
+                    </View>
                 </View>
             </Card>
         </Touchable>
@@ -53,12 +59,9 @@ function describeDraft({ itemCount, waitingCount, failedCount }) {
     return { text: itemCount === 0 ? 'Nothing added yet' : 'Uploaded, not sealed yet' };
 }
 
-function describeLink(record) {
-    return { text: `${describeLinkExpiry(record)}${record.hasPassword ? ' · Password' : ''}` };
-}
-
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', padding: 12 },
     content: { flex: 1, gap: 3 },
-    summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
+    caption: { maxWidth: '100%' },
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDraftActions, useIsOnline, useRecords } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
+import { LoadErrorNotice } from '../../ui/LoadError.jsx';
 import { Notice } from '../../ui/Notice.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { ScreenList } from '../../ui/ScreenList.jsx';
@@ -15,7 +16,7 @@ import { EmptyRecords } from './EmptyRecords.jsx';
 import { RecordRow } from './RecordRow.jsx';
 import { SearchField } from './SearchField.jsx';
 
-const OFFLINE_MESSAGE = 'You’re offline. Drafts are saved on this phone and upload when the connection returns.';
+const OFFLINE_MESSAGE = 'You’re offline. Drafts are kept on this phone and upload later.';
 
 export function RecordsScreen({ navigation }) {
     const [searchText, setSearchText] = useState('');
@@ -44,9 +45,7 @@ export function RecordsScreen({ navigation }) {
     // Errors are in the fixed footer, so that one from loading a later page is visible at the end of the list.
     const footer = (
         <>
-            {isOnline && hasRecords && error && (
-                <Notice tone="error" message={error.message} actionLabel="Try again" onAction={() => refresh()} />
-            )}
+            {isOnline && hasRecords && error && <LoadErrorNotice message={error.message} onRetry={refresh} />}
             {creation.isError && <Notice tone="error" message={creation.error.message} />}
             <Button label="New Record" icon={faPlus} isBusy={creation.isPending} onPress={() => creation.mutate()} />
         </>

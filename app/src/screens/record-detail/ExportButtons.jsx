@@ -1,0 +1,68 @@
+import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faFileZipper } from '@fortawesome/free-solid-svg-icons/faFileZipper';
+import { View } from 'react-native';
+
+import { useRecordActions } from '../../state/index.js';
+import { Icon } from '../../ui/Icon.jsx';
+import { Notice } from '../../ui/Notice.jsx';
+import { Spinner } from '../../ui/Spinner.jsx';
+import { Text } from '../../ui/Text.jsx';
+import { createThemedStyles, SHAPE } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.jsx';
+import { useAction } from '../../ui/use-action.js';
+
+const EXPORTS = [
+    { format: 'pdf', icon: faFileLines, title: 'PDF report', hint: 'To print or file' },
+    { format: 'zip', icon: faFileZipper, title: 'Evidence ZIP', hint: 'Originals and proof' },
+];
+
+export function ExportButtons({ recordId, isDisabled }) {
+    const styles = useStyles();
+    const { shareExport } = useRecordActions();
+    const sharing = useAction((format) => shareExport(recordId, format));
+    const pendingFormat = sharing.isPending ? sharing.variables : null;
+    return (
+        <>
+            <View style={styles.buttons}>
+                {EXPORTS.map(({ format, icon, title, hint }) => (
+                    <Touchable
+                        key={format}
+                        aria-label={`Share ${title}`}
+                        aria-busy={format === pendingFormat}
+                        disabled={isDisabled || sharing.isPending}
+                        style={[styles.button, isDisabled && styles.disabled]}
+                        onPress={() => sharing.mutate(format)}
+                    >
+                        {format === pendingFormat ? <Spinner /> : <Icon icon={icon} size={20} color="brand" />}
+                        <View style={styles.labels}>
+                            <Text variant="label" color="brand">
+                                {title}
+                            </Text>
+                            <Text variant="footnote" color="secondaryText">
+                                {hint}
+                            </Text>
+                        </View>
+                    </Touchable>
+                ))}
+            </View>
+            {sharing.isError && <Notice tone="error" message={sharing.error.message} />}
+        </>
+    );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: -6 },
+    button: {
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: '48%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        padding: 12,
+        borderRadius: SHAPE.buttonRadius,
+        backgroundColor: colors.brandTint,
+    },
+    labels: { flexShrink: 1 },
+    disabled: { opacity: 0.45 },
+}));
