@@ -6,7 +6,7 @@ import { use, useLayoutEffect } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { localBilling } from './billing.js';
-import { getDevValue } from './dev-state.js';
+import { getDevValue, useDevValue } from './dev-state.js';
 import { DevControls } from './DevControls.jsx';
 import { createBrowserDevice } from './device.js';
 import { createLocalGoogle } from './google.jsx';
@@ -21,6 +21,7 @@ const devicePromise = createBrowserDevice({ apiUrl });
 /** The app with the browser's stand-ins. A wide window shows it in a phone frame, beside the dev controls. */
 export function BrowserApp() {
     const device = use(devicePromise);
+    const billing = useDevValue('billingOutcome') === 'unavailable' ? null : localBilling;
     const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
     const colors = COLORS[useColorScheme()];
 
@@ -32,7 +33,7 @@ export function BrowserApp() {
 
     return (
         <>
-            <App apiUrl={apiUrl} device={device} google={google} billing={localBilling} />
+            <App apiUrl={apiUrl} device={device} google={google} billing={billing} />
             {isFramed && <DevControls apiUrl={apiUrl} />}
         </>
     );

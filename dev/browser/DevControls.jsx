@@ -1,8 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { setDevValue, useDevValue } from './dev-state.js';
 
-import { getDevValue, setDevValue, subscribeToDevValues } from './dev-state.js';
-
-const BILLING_OUTCOMES = { succeed: 'Succeed', cancel: 'Cancel', fail: 'Fail' };
+const BILLING_OUTCOMES = { succeed: 'Succeed', cancel: 'Cancel', fail: 'Fail', unavailable: 'No store' };
 
 /** The switches of the stand-ins. A popover is drawn in the top layer, so the phone frame does not clip it. */
 export function DevControls({ apiUrl }) {
@@ -36,8 +34,4 @@ function DevSwitch({ name, label }) {
             <input type="checkbox" checked={isChecked} onChange={(event) => setDevValue(name, event.target.checked)} />
         </label>
     );
-}
-
-function useDevValue(name) {
-    return useSyncExternalStore(subscribeToDevValues, () => getDevValue(name));
 }

@@ -1,3 +1,5 @@
+import { useSyncExternalStore } from 'react';
+
 import { STORAGE_KEYS } from './storage-keys.js';
 
 const MAX_EVENT_COUNT = 500;
@@ -18,6 +20,10 @@ export function setDevValue(name, value) {
 export function subscribeToDevValues(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
+}
+
+export function useDevValue(name) {
+    return useSyncExternalStore(subscribeToDevValues, () => getDevValue(name));
 }
 
 /** Records an action that a phone would hand to the operating system, for the dev controls and for tests. */

@@ -46,7 +46,7 @@ export async function startAppBrowser({ exportDirectory, chromiumArgs } = {}) {
     };
 }
 
-/** Sets any of `billingOutcome` (`succeed`, `cancel` or `fail`) and `isStorageFull`. */
+/** Sets any of `billingOutcome` (`succeed`, `cancel`, `fail` or `unavailable`) and `isStorageFull`. */
 export function setDevControls(page, controls) {
     return page.evaluate((entries) => {
         entries.forEach(({ name, value }) => localStorage.setItem(name, value));
