@@ -9,7 +9,7 @@ import { PassState } from './pass-state.js';
 const THREAD_COUNT = Math.min(os.availableParallelism(), 16);
 const PROGRESS_INTERVAL_MS = 200;
 
-/** Worker threads that hash stored objects. They start on first use. */
+/** Worker threads that hash stored objects. All but the first start on demand. */
 export class HashingPool {
     #threads;
     #maxPassCount;
@@ -21,7 +21,7 @@ export class HashingPool {
         this.#threads = new Piscina({
             filename: new URL('./hash-worker.js', import.meta.url).href,
             workerData: { storeSettings },
-            minThreads: 0,
+            minThreads: 1,
             maxThreads: THREAD_COUNT,
             idleTimeout: Infinity,
             niceIncrement,

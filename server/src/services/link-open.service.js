@@ -22,7 +22,7 @@ const VISIT_LIFETIME_MS = 12 * HOUR_MS;
 export const OPEN_RATE_LIMIT = { name: 'open-link', maxCount: 3000, windowMs: MINUTE_MS };
 
 // Above the rate limit, so that one address cannot take every slot.
-const MAX_ACTIVE_OPEN_COUNT = 4000;
+export const MAX_ACTIVE_OPEN_COUNT = 4000;
 
 @Injectable()
 @Dependencies(
@@ -38,6 +38,7 @@ const MAX_ACTIVE_OPEN_COUNT = 4000;
 export class LinkOpenService {
     #activeOpenCount = 0;
     #viewerRepliesByResult = new WeakMap();
+    #ownerRepliesByResult = new WeakMap();
     // Concurrent opens of one link share its lookup under the same rule as its hashing.
     #slugLookups = new SharedPasses((slug) => this.#findRecordBySlug(slug));
 
@@ -56,21 +57,29 @@ export class LinkOpenService {
      * A viewer's open. `openRequest` is `{ slug, password, visit, viewer: { address, network, userAgent } }`, and
      * `checkOptions` are those of checkStoredRecord. Returns `{ reply, visit }`.
      */
-    async openLink(openRequest, checkOptions) {
+    openLink(openRequest, checkOptions) {
+        return this.#admitOpen(openRequest.viewer.network, () => this.#openAsViewer(openRequest, checkOptions));
+    }
+
+    /** The owner's open: it needs no password, leaves no receipt, and also works after expiry. */
+    openOwnRecord(user, recordId, checkOptions) {
+        return this.#admitOpen(user.id, () => this.#openAsOwner(user, recordId, checkOptions));
+    }
+
+    async #admitOpen(rateLimitSubject, runOpen) {
         if (this.#activeOpenCount >= MAX_ACTIVE_OPEN_COUNT) {
             throw new ServiceUnavailableError('overloaded');
         }
         this.#activeOpenCount += 1;
         try {
-            await this.rateLimits.consume(OPEN_RATE_LIMIT, openRequest.viewer.network);
-            return await this.#openAsViewer(openRequest, checkOptions);
+            await this.rateLimits.consume(OPEN_RATE_LIMIT, rateLimitSubject);
+            return await runOpen();
         } finally {
             this.#activeOpenCount -= 1;
         }
     }
 
-    /** The owner's open: it needs no password, leaves no receipt, and also works after expiry. */
-    async openOwnRecord(user, recordId, checkOptions) {
+    async #openAsOwner(user, recordId, checkOptions) {
         const record = await findOwnedRecord(this.dataSource.manager, user.id, recordId);
         if (record.status === 'draft') {
             throw new ApiError(409, 'not-published', 'This record is still a draft, so it has no seal to check.');
@@ -79,7 +88,7 @@ export class LinkOpenService {
         if (!result) {
             throw new NotFoundError('record');
         }
-        return { reply: buildOpenReply(result, { isOwner: true, mediaAccess: this.mediaAccess }), visit: null };
+        return { reply: this.#getSharedReply(result, { isOwner: true }), visit: null };
     }
 
     async #openAsViewer({ slug, password, visit, viewer }, checkOptions) {
@@ -102,7 +111,7 @@ export class LinkOpenService {
             await this.receipts.addReceipt(record.id, viewer, { passwordOk: true });
         }
         return {
-            reply: this.#getViewerReply(result),
+            reply: this.#getSharedReply(result, { isOwner: false }),
             visit: isRenewal ? visit : this.accessTokens.issueToken('visit', record.id, VISIT_LIFETIME_MS),
         };
     }
@@ -118,11 +127,11 @@ export class LinkOpenService {
         return record ?? null;
     }
 
-    #getViewerReply(result) {
-        if (!this.#viewerRepliesByResult.has(result)) {
-            const reply = buildOpenReply(result, { isOwner: false, mediaAccess: this.mediaAccess });
-            this.#viewerRepliesByResult.set(result, reply);
+    #getSharedReply(result, { isOwner }) {
+        const repliesByResult = isOwner ? this.#ownerRepliesByResult : this.#viewerRepliesByResult;
+        if (!repliesByResult.has(result)) {
+            repliesByResult.set(result, buildOpenReply(result, { isOwner, mediaAccess: this.mediaAccess }));
         }
-        return this.#viewerRepliesByResult.get(result);
+        return repliesByResult.get(result);
     }
 }

@@ -10,7 +10,7 @@ import { verifyPassword } from '../cryptography/passwords.js';
 import { ApiError } from '../http/api-error.js';
 import { CLOCK, LOGGER } from '../injection-tokens.js';
 import { JobRunnerService } from '../jobs/job-runner.service.js';
-import { KeyedMutex } from '../links/keyed-mutex.js';
+import { KeyedSemaphore } from '../keyed-semaphore.js';
 import { ReceiptsService } from './receipts.service.js';
 
 const MAX_FAILURE_COUNT = 5;
@@ -25,7 +25,7 @@ const MAX_CONCURRENT_VERIFICATIONS = 2;
 @Dependencies(DataSource, KeyringService, ReceiptsService, JobRunnerService, CLOCK, LOGGER)
 export class LinkPasswordsService {
     #secret;
-    #networkMutex = new KeyedMutex();
+    #networkSemaphore = new KeyedSemaphore(1);
     #verificationSemaphore = new Semaphore(MAX_CONCURRENT_VERIFICATIONS);
 
     constructor(dataSource, keyring, receipts, jobRunner, clock, logger) {
@@ -55,7 +55,7 @@ export class LinkPasswordsService {
             throw new ApiError(401, 'password-required', 'This record needs a password.');
         }
         // Attempts queue in memory, so that those that wait hold no database connection.
-        const failures = await this.#networkMutex.runExclusive(networkHash, () =>
+        const failures = await this.#networkSemaphore.runExclusive(networkHash, () =>
             this.#verificationSemaphore.runExclusive(() =>
                 this.dataSource.transaction((manager) => this.#verifyAttempt(manager, record, networkHash, password)),
             ),

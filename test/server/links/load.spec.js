@@ -1,7 +1,11 @@
 import { truncate } from 'node:fs/promises';
 
 import { MAX_LARGE_PASS_COUNT } from '@waxmark/server/src/hashing/object-hasher.service.js';
-import { OPEN_RATE_LIMIT } from '@waxmark/server/src/services/link-open.service.js';
+import {
+    LinkOpenService,
+    MAX_ACTIVE_OPEN_COUNT,
+    OPEN_RATE_LIMIT,
+} from '@waxmark/server/src/services/link-open.service.js';
 import { RecordCheckService } from '@waxmark/server/src/services/record-check.service.js';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -61,6 +65,25 @@ test('a viewer who leaves stops their pass', async () => {
     // The record's next pass, which now has no file to read, can begin only when the first has stopped.
     await server.runQuery('DELETE FROM items WHERE "recordId" = $1', [record.id]);
     expect((await server.anonymous.openLink(record.slug)).status).toBe(200);
+});
+
+test('a server with too many opens in progress refuses the next one, and recovers when they end', async () => {
+    const [hugeRecord, smallRecord] = await Promise.all([publishHugeRecord(), owner.publishRecord()]);
+    const controllers = Array.from({ length: MAX_ACTIVE_OPEN_COUNT }, () => new AbortController());
+    // Started through the service, because this many sockets can exceed the limit on open files.
+    const outcomes = Promise.allSettled(
+        controllers.map(({ signal }, index) => {
+            const openRequest = { slug: hugeRecord.slug, viewer: { network: `198.51.100.${index % 4}` } };
+            return server.app.get(LinkOpenService).openLink(openRequest, { signal });
+        }),
+    );
+
+    const refusal = await server.anonymous.openLink(smallRecord.slug);
+    controllers.forEach((controller) => controller.abort());
+    await outcomes;
+
+    expect(refusal).toMatchObject({ status: 503, body: { code: 'overloaded' } });
+    expect((await openRecord(server, smallRecord)).verdict).toBe('sealed');
 });
 
 describe('while the most large records that a server admits are being checked', () => {

@@ -1,7 +1,10 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { LinkPasswordsService } from '@waxmark/server/src/services/link-passwords.service.js';
+import { DataSource } from 'typeorm';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startTestServer } from '../../support/test-server.js';
 import { useTestServer } from '../../support/use-test-server.js';
+import { waitUntil } from '../../support/wait-until.js';
 
 const PASSWORD = 'café 4B';
 const ADDRESS = '203.0.113.7';
@@ -134,6 +137,25 @@ describe('the lock-out', () => {
 
         expect(await server.runQuery('SELECT * FROM link_password_failures')).toEqual([]);
     });
+});
+
+test('attempts that wait to be judged leave database connections for other viewers', async () => {
+    const [lockedRecord, publicRecord] = await Promise.all([publishLockedRecord(), owner.publishRecord()]);
+    const attemptSpy = vi.spyOn(server.app.get(LinkPasswordsService), 'assertPassword');
+    onTestFinished(() => attemptSpy.mockRestore());
+    let attempts;
+
+    const reply = await server.app.get(DataSource).transaction(async (manager) => {
+        await manager.query('LOCK TABLE link_password_failures');
+        attempts = Array.from({ length: 20 }, (_, index) =>
+            openFrom(`198.51.100.${index}`, lockedRecord, { password: PASSWORD }),
+        );
+        await waitUntil(() => attemptSpy.mock.calls.length === attempts.length);
+        return openFrom(ADDRESS, publicRecord);
+    });
+    await Promise.all(attempts);
+
+    expect(reply.status).toBe(200);
 });
 
 describe('with a second server, which trusts no proxy', () => {
