@@ -1,4 +1,5 @@
 // Steps and locators for the viewer and the offline verifier, shared by their tests, the journeys and the screenshots.
+import { buffer } from 'node:stream/consumers';
 
 export const OPEN_URL_PATTERN = '**/v/*/open';
 export const MEDIA_URL_PATTERN = '**/media/**';
@@ -25,6 +26,21 @@ export async function waitForHeading(page, name) {
 
 export async function clickButton(scope, name) {
     await scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Returns once the dialog's history entry is gone too. */
+export async function closeDialog(page) {
+    await clickButton(page, 'Close');
+    await page.waitForFunction(() => history.state === null);
+}
+
+/** Returns `{ name, content }` of the file that clicking the link named `linkName` in `scope` downloads. */
+export async function downloadFromLink(page, linkName, scope = page) {
+    const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        scope.getByRole('link', { name: linkName }).click(),
+    ]);
+    return { name: download.suggestedFilename(), content: await buffer(await download.createReadStream()) };
 }
 
 /** Returns once the server has answered the attempt and the form has taken the answer. */

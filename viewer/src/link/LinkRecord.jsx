@@ -53,7 +53,11 @@ function CopyPanel({ session, reply }) {
                 {reply.expiresAt
                     ? `This link closes on ${formatUtcDate(reply.expiresAt)}, or when its owner deletes it.`
                     : 'This link stays open until its owner deletes it.'}{' '}
-                The ZIP can still be <a href="/verify">checked offline</a> after that.
+                The ZIP can still be{' '}
+                <a href="/verify" target="_blank" rel="noreferrer">
+                    checked offline
+                </a>{' '}
+                after that.
             </p>
         </div>
     );

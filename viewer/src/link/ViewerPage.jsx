@@ -21,8 +21,10 @@ export function ViewerPage({ session }) {
     const state = useSessionState(session);
     const { phase, result } = state;
     const hasVerdict = phase === 'checked' && result.verdict !== 'unverifiable';
-    const hasBranding = hasVerdict && state.reply.branding === true;
-    const title = hasVerdict && canShowRecord(result) ? result.sealed.title : undefined;
+    // A reply whose seal fails may be another record's, so it does not tell the tier either.
+    const isRecordShown = hasVerdict && canShowRecord(result);
+    const hasBranding = isRecordShown && state.reply.branding === true;
+    const title = isRecordShown ? result.sealed.title : undefined;
     useLayoutEffect(() => setDocumentIdentity({ title, hasBranding }), [title, hasBranding]);
 
     const banner = (
@@ -38,7 +40,7 @@ export function ViewerPage({ session }) {
         </a>
     );
     return (
-        <Page banner={banner} footer={footer} contentKey={phase}>
+        <Page banner={banner} footer={footer} hasPrivacyLink contentKey={phase}>
             <ViewerContent session={session} state={state} />
         </Page>
     );

@@ -1,7 +1,10 @@
 // The HTTP calls behind a link, for the viewer and the terminal verifier.
-import { buildLink } from '@waxmark/core';
+import { buildLink, MINUTE_MS } from '@waxmark/core';
 
 const NDJSON_TYPE = 'application/x-ndjson';
+
+/** The server reports progress several times a second, so this much silence means a dead connection. */
+const IDLE_TIMEOUT_MS = MINUTE_MS;
 
 /** The server answered a file's URL with an error status, as it does once the URL has lapsed or the file changed. */
 export class FileRefusedError extends Error {
@@ -11,12 +14,11 @@ export class FileRefusedError extends Error {
 }
 
 export async function fetchTrustedKeys(origin) {
-    const response = await fetch(`${origin}/.well-known/waxmark-keys.json`);
-    const { keys } = await response.json();
-    if (!Array.isArray(keys)) {
+    const { response, body } = await fetchJson(`${origin}/.well-known/waxmark-keys.json`);
+    if (!Array.isArray(body?.keys)) {
         throw new Error(`The key request returned status ${response.status} and no keys.`);
     }
-    return keys;
+    return body.keys;
 }
 
 /**
@@ -24,23 +26,14 @@ export async function fetchTrustedKeys(origin) {
  * `{ code, attemptsLeft, retryAfterSec }`. Rejects on any other response, including one that was cut short.
  */
 export async function requestOpen({ origin, slug, credentials, onProgress }) {
-    const response = await fetch(`${buildLink(origin, slug)}/open`, {
+    const { response, body } = await fetchJson(`${buildLink(origin, slug)}/open`, {
         method: 'POST',
         headers: { Accept: NDJSON_TYPE, 'Content-Type': 'application/json' },
         body: JSON.stringify(credentials),
         // Following a redirect could send the password to another host.
         redirect: 'error',
+        onLine: ({ progress }) => progress && onProgress?.(progress),
     });
-
-    // A plain JSON body, such as a refusal, is also one valid NDJSON line.
-    let body = null;
-    await readLines(response, (line) => {
-        body = JSON.parse(line);
-        if (body.progress) {
-            onProgress?.(body.progress);
-        }
-    });
-
     if (response.ok && body?.verdict) {
         return body;
     }
@@ -86,6 +79,29 @@ async function requestFile(url, options) {
         throw new Error('The file request returned an HTML page.');
     }
     return response;
+}
+
+/** Returns `{ response, body }`. For NDJSON, each parsed line goes to `onLine`, and `body` is the last one. */
+async function fetchJson(url, { onLine, ...options } = {}) {
+    const controller = new AbortController();
+    const startTimeout = () => setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+    let timeoutId = startTimeout();
+    try {
+        const response = await fetch(url, { ...options, signal: controller.signal });
+        if (!response.headers.get('Content-Type')?.startsWith(NDJSON_TYPE)) {
+            return { response, body: await response.json() };
+        }
+        let body = null;
+        await readLines(response, (line) => {
+            clearTimeout(timeoutId);
+            timeoutId = startTimeout();
+            body = JSON.parse(line);
+            onLine(body);
+        });
+        return { response, body };
+    } finally {
+        clearTimeout(timeoutId);
+    }
 }
 
 async function readLines(response, onLine) {

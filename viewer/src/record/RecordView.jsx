@@ -1,5 +1,5 @@
 import { faEyeSlash } from '@fortawesome/free-solid-svg-icons';
-import { describeItemCounts } from '@waxmark/core';
+import { describeItemCounts, formatCount, formatUtcDate } from '@waxmark/core';
 import { useState } from 'preact/hooks';
 
 import { Message } from '../ui/Message.jsx';
@@ -23,7 +23,7 @@ export function RecordView({ session, notice, children }) {
                 <h1 className="user-text" dir="auto" translate={false}>
                     {result.sealed.title}
                 </h1>
-                <p className="secondary-text">{describeItemCounts(result.items)}</p>
+                <p className="secondary-text">{describeContents(result)}</p>
                 <a className="text-button panels-link screen-only" href="#seal">
                     Fingerprint and proof ↓
                 </a>
@@ -56,10 +56,17 @@ export function WithheldRecord({ advice, children }) {
     return (
         <Message
             icon={faEyeSlash}
-            title="Nothing in this record can be trusted"
-            text={`The seal itself is broken, so its title and items are not shown. ${advice}`}
+            title="This record can’t be shown"
+            text={`Its seal doesn’t hold, so its title and items can’t be trusted. ${advice}`}
         >
             {children}
         </Message>
     );
+}
+
+/** A withheld item has no label, so a tampered record's items are not counted by label. */
+function describeContents({ verdict, sealed, items }) {
+    return verdict === 'sealed'
+        ? describeItemCounts(items)
+        : `${formatCount(items.length, 'item')} · published ${formatUtcDate(sealed.sealedAt)}`;
 }

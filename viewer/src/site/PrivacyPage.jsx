@@ -10,7 +10,7 @@ const RECIPIENT_DATA = [
         retention: 'Kept until the record is deleted.',
     },
     {
-        name: 'Limits on guessing',
+        name: 'Attempt counts',
         content:
             'Counts of opens and wrong passwords, filed under a scrambled form of your IP address. The address itself is not stored.',
         retention: 'Kept for about 15 minutes after the last one.',
@@ -27,7 +27,7 @@ const OWNER_DATA = [
     {
         name: 'Account',
         content:
-            'Your e-mail address, your name if you give one, your plan and its proof of purchase, and a one-way hash of your password or your Google account’s ID.',
+            'Your e-mail address, your name if you give one, your plan and its proof of purchase, a one-way hash of your password, and your Google account’s ID if you sign in with Google.',
         retention:
             'Kept until you delete your account. A sign-in ends after 90 days without use, and a mailed code after 15 minutes.',
     },
@@ -38,7 +38,7 @@ const OWNER_DATA = [
         retention: `Kept until you delete them. A link closes after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro unless it is permanent. That deletes nothing.`,
     },
     {
-        name: 'Limits on guessing',
+        name: 'Attempt counts',
         content:
             'Counts of sign-in attempts and mailed codes, filed under a scrambled form of your e-mail or IP address.',
         retention: 'Kept for up to a day.',

@@ -32,7 +32,7 @@ h2 {
 }
 
 h1 {
-    font-size: clamp(1.875rem, 1.25rem + 3vw, 2.625rem);
+    font-size: clamp(1.75rem, 1.125rem + 3vw, 2.625rem);
 }
 
 h2 {

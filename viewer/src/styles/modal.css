@@ -2,6 +2,11 @@
     overflow: hidden;
 }
 
+/* A sticky element is a stacking context, which would keep a dialog inside it below the banner. */
+.has-modal .record-panels {
+    z-index: 3;
+}
+
 .modal-backdrop {
     position: fixed;
     inset: 0;

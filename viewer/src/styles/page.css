@@ -57,6 +57,7 @@ main {
     padding-block: 16px;
     font-size: 0.9375rem;
     line-height: 1.4;
+    text-wrap: pretty;
 
     & > .icon,
     & > .spinner {
@@ -130,6 +131,10 @@ main {
     border-top: 1px solid var(--line);
     color: var(--secondary-text);
     font-size: 0.8125rem;
+}
+
+.footer p a {
+    color: inherit;
 }
 
 .footer-content {

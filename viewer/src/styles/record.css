@@ -5,7 +5,7 @@
     padding-block: 24px 32px;
 
     & h1 {
-        padding-block: 0.12em 0.05em;
+        padding-block: 0.12em;
     }
 }
 
@@ -58,6 +58,7 @@
     }
 
     & + .hash {
+        max-width: 32.5ch;
         margin-top: 6px;
     }
 }
@@ -90,6 +91,11 @@
     font-size: 0.875rem;
 }
 
+.record-contents > .button {
+    float: right;
+    margin-top: 4px;
+}
+
 .skeleton {
     margin-top: 16px;
     border-radius: var(--card-radius);
@@ -98,7 +104,7 @@
 }
 
 .skeleton-title {
-    width: 66%;
+    width: 60%;
     height: 2.25rem;
     margin-top: 8px;
     border-radius: 10px;

@@ -5,7 +5,7 @@ import { DISCLAIMER } from '@waxmark/core';
  * changes inside a region that already exists. A new `contentKey` replaces the elements below the banner, so that they
  * do not shift.
  */
-export function Page({ banner, navigation, footer, contentKey, children }) {
+export function Page({ banner, navigation, footer, hasPrivacyLink = false, contentKey, children }) {
     return (
         <div className="page">
             <header>
@@ -19,7 +19,14 @@ export function Page({ banner, navigation, footer, contentKey, children }) {
             </main>
             <footer key={`footer-${contentKey}`} className="footer">
                 <div className="container footer-content">
-                    <p>{DISCLAIMER}</p>
+                    <p>
+                        <span>{DISCLAIMER}</span>{' '}
+                        {hasPrivacyLink && (
+                            <a href="/privacy" target="_blank" rel="noreferrer">
+                                Privacy
+                            </a>
+                        )}
+                    </p>
                     {footer}
                 </div>
             </footer>

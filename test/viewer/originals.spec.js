@@ -1,0 +1,153 @@
+import { hash } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+
+import { HOUR_MS } from '@waxmark/core';
+import { describe, expect, test } from 'vitest';
+
+import { FIREFOX_HEADERS } from '../server/links/link-helpers.js';
+import { createPhoto } from '../support/photos.js';
+import { useViewer } from './use-viewer.js';
+import {
+    clickButton,
+    downloadFromLink,
+    getBanner,
+    getItemCard,
+    MEDIA_URL_PATTERN,
+    OPEN_URL_PATTERN,
+    waitForVerdict,
+} from './viewer-steps.js';
+import { unpackZip } from './zip-tools.js';
+
+const CHECK_BUTTON = 'Check originals on this device';
+const { server, openPage, publishRecord } = useViewer();
+
+/** Returns once both previews are shown, so that every later media request is for an original. */
+async function openLoadedRecord() {
+    const record = await publishRecord();
+    const page = await openPage(record.url, { userAgent: FIREFOX_HEADERS['User-Agent'] });
+    await page.getByAltText('Photo 1').waitFor();
+    await page.getByAltText('Photo 2').waitFor();
+    return { record, page };
+}
+
+async function swapNextFile(page) {
+    const body = await createPhoto();
+    await page.route(MEDIA_URL_PATTERN, (route) => route.fulfill({ contentType: 'image/jpeg', body }), { times: 1 });
+}
+
+describe('checking originals on this device', () => {
+    test('turns the banner red for an original swapped on its way', async () => {
+        const { page } = await openLoadedRecord();
+        await swapNextFile(page);
+
+        await clickButton(page, CHECK_BUTTON);
+        await page.getByText('Only 1 of 2 originals matched').waitFor();
+
+        expect(await getBanner(page).innerText()).toMatch(/^TAMPERED\s+Item 1 is not what was sealed/);
+    });
+
+    test.each([
+        ['a dropped connection', (route) => route.abort()],
+        ['a server error', (route) => route.fulfill({ status: 503 })],
+        ['a Wi-Fi sign-in page', (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Sign in</h1>' })],
+        ['a body cut short', (route) => route.fulfill({ headers: { 'Content-Length': '9999' }, body: 'half' })],
+    ])('does not turn it red for %s', async (name, handleRoute) => {
+        const { page } = await openLoadedRecord();
+        await page.route(MEDIA_URL_PATTERN, handleRoute);
+
+        await clickButton(page, CHECK_BUTTON);
+        await page.getByText('A download failed').waitFor();
+
+        expect(await waitForVerdict(page)).toBe('SEALED');
+    });
+
+    test('stops downloading on Cancel', async () => {
+        const { page } = await openLoadedRecord();
+        await page.route(MEDIA_URL_PATTERN, () => {});
+        const [request] = await Promise.all([page.waitForRequest(MEDIA_URL_PATTERN), clickButton(page, CHECK_BUTTON)]);
+        await page.getByText('0 of 2 originals checked').waitFor();
+
+        await clickButton(page, 'Cancel');
+
+        await expect.poll(() => request.failure()?.errorText).toBe('net::ERR_ABORTED');
+        expect(await page.getByRole('alert').count()).toBe(0);
+    });
+});
+
+describe('opening again', () => {
+    test('renews lapsed addresses without a second receipt', async () => {
+        const { record, page } = await openLoadedRecord();
+        await server.advanceClock(2 * 3600);
+
+        await Promise.all([page.waitForResponse(OPEN_URL_PATTERN), clickButton(page, CHECK_BUTTON)]);
+        await page.getByText('All 2 originals match').waitFor();
+
+        expect(await server.runQuery('SELECT id FROM view_receipts WHERE "recordId" = $1', [record.id])).toHaveLength(
+            1,
+        );
+    });
+
+    test('finds a file that was replaced after the page opened', async () => {
+        const { record, page } = await openLoadedRecord();
+        await writeFile((await server.getStoredPaths(record.items[1].id)).original, await createPhoto());
+
+        await getItemCard(page, 2).getByRole('link', { name: 'Download original' }).click();
+
+        await expect.poll(() => getBanner(page).innerText()).toMatch(/^TAMPERED\s+Item 2/);
+    });
+
+    test('does not clear a mismatch that this device found', async () => {
+        const { page } = await openLoadedRecord();
+        await swapNextFile(page);
+        await clickButton(page, 'View photo 1 full screen');
+        await getBanner(page).getByText('TAMPERED').waitFor();
+        await server.advanceClock(2 * 3600);
+
+        await downloadFromLink(page, 'Download original');
+
+        expect(await waitForVerdict(page)).toBe('TAMPERED');
+    });
+
+    test('replaces an hour-old verdict when the recipient returns to the tab', async () => {
+        const { record, page } = await openLoadedRecord();
+        await record.owner.requestOk('DELETE', `/records/${record.id}`);
+
+        await page.clock.setFixedTime(Date.now() + HOUR_MS);
+        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+        await expect.poll(() => page.getByRole('main').innerText()).toContain('no longer available');
+    });
+});
+
+describe('downloads, two hours after the page opened', () => {
+    async function openLapsedRecord() {
+        const opened = await openLoadedRecord();
+        await server.advanceClock(2 * 3600);
+        return opened;
+    }
+
+    test('an original arrives under its numbered name', async () => {
+        const { record, page } = await openLapsedRecord();
+
+        const { name, content } = await downloadFromLink(page, 'Download original', getItemCard(page, 2));
+
+        expect([name, hash('sha256', content)]).toEqual(['002.jpg', record.items[1].contentHash]);
+    });
+
+    test('the PDF arrives', async () => {
+        const { page } = await openLapsedRecord();
+
+        const { name, content } = await downloadFromLink(page, 'PDF report');
+
+        expect(name).toMatch(/\.pdf$/);
+        expect(content.toString('latin1', 0, 5)).toBe('%PDF-');
+    });
+
+    test('the ZIP arrives', async () => {
+        const { record, page } = await openLapsedRecord();
+
+        const files = await unpackZip((await downloadFromLink(page, 'Originals and proof')).content);
+
+        expect(hash('sha256', files['manifest.json'])).toBe(record.sealHash);
+    });
+});
