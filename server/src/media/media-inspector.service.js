@@ -11,7 +11,8 @@ import { KeyedSemaphore } from '../keyed-semaphore.js';
 const WORKER_COUNT = Math.min(Math.max(os.availableParallelism(), 2), 4);
 const WORKER_HEAP_MEGABYTES = 256;
 const IDENTIFY_TIMEOUT_MS = 20 * SECOND_MS;
-const PREVIEW_TIMEOUT_MS = MINUTE_MS;
+const PREVIEW_TIMEOUT_MS = 2 * MINUTE_MS;
+const SHUTDOWN_TIMEOUT_MS = 2 * SECOND_MS;
 
 // A progressive JPEG, an interlaced PNG and a lossless WebP are decoded whole, at up to 8 bytes per pixel.
 const LARGE_PHOTO_PIXELS = 52_000_000;
@@ -44,11 +45,12 @@ export class MediaInspectorService {
 
     async onApplicationShutdown() {
         this.#shutdownController.abort();
-        await this.#pool.terminate(true);
+        // After a signal to the whole process group, the pool waits for exits that have already happened.
+        await this.#pool.terminate(true, SHUTDOWN_TIMEOUT_MS).catch(() => {});
     }
 
     async #inspectOnce(filePath, item) {
-        const { bytes, hash } = await this.#runTask('hashFile', [filePath]);
+        const { bytes, hash } = await this.#hashFile(filePath);
         if (bytes < item.bytes) {
             throw new Error(`The store returned bytes=${bytes} of an upload with bytes=${item.bytes}.`);
         }
@@ -59,6 +61,18 @@ export class MediaInspectorService {
             this.#shutdownController.signal.throwIfAborted();
             return { failureReason: 'damaged-file' };
         });
+    }
+
+    /** The pool replaces a process that was killed while idle only after a task has failed on it. */
+    async #hashFile(filePath, retryCount = WORKER_COUNT) {
+        try {
+            return await this.#runTask('hashFile', [filePath]);
+        } catch (error) {
+            if (error instanceof workerpool.TerminateError && retryCount > 0) {
+                return this.#hashFile(filePath, retryCount - 1);
+            }
+            throw error;
+        }
     }
 
     async #decodeFile(filePath, kind) {

@@ -19,13 +19,12 @@ export class DeletionService {
     /** Marks the records that match `where` as deleted, queues their purges, and returns their count. */
     async deleteRecords(manager, where) {
         const now = this.clock.now();
-        const { raw: records } = await manager
-            .createQueryBuilder()
-            .update(Record)
-            .set({ status: 'deleted', deletedAt: now })
-            .where({ ...where, status: Not('deleted') })
-            .returning('id')
-            .execute();
+        const { raw: records } = await manager.update(
+            Record,
+            { ...where, status: Not('deleted') },
+            { status: 'deleted', deletedAt: now },
+            { returning: ['id'] },
+        );
         await manager.query(
             `INSERT INTO purge_jobs ("recordId", "dueAt", state) SELECT unnest($1::uuid[]), $2, 'queued'`,
             [records.map((record) => record.id), now],

@@ -1,9 +1,9 @@
-import { closeSync, constants, createWriteStream, fstatSync, openSync } from 'node:fs';
-import { mkdir, open, opendir, rename, stat, truncate, unlink, writeFile } from 'node:fs/promises';
+import { closeSync, constants, fstatSync, openSync } from 'node:fs';
+import { mkdir, open, opendir, rename, stat, unlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 
+import { appendToFile } from './append-to-file.js';
 import { ignoreErrorCode, syncPath } from './file-system.js';
 import { assertVersion, getFileVersion, readVerifiedChunks } from './file-version.js';
 import { scanFileSync } from './scan-file.js';
@@ -11,7 +11,6 @@ import { ObjectMissingError } from './store-errors.js';
 
 // Without O_NONBLOCK, opening a named pipe that has replaced an object would block forever.
 const READ_FLAGS = constants.O_RDONLY | constants.O_NONBLOCK;
-const APPEND_OPTIONS = { flags: constants.O_WRONLY | constants.O_CREAT, highWaterMark: 1024 * 1024, flush: true };
 
 /** Keeps each object as one plain file, at its key below `directory`. */
 export class DirectoryStore {
@@ -81,18 +80,12 @@ export class DirectoryStore {
     }
 
     async appendUpload({ stagingKey }, offset, source) {
-        const filePath = this.#getPath(stagingKey);
         await this.#createParentDirectories(stagingKey);
-        const destination = createWriteStream(filePath, { ...APPEND_OPTIONS, start: offset });
-        try {
-            await pipeline(source, destination);
-        } catch (error) {
-            // After a failed write or flush, the file's length can include bytes that never reached the disk.
-            await ignoreErrorCode('ENOENT', truncate(filePath, offset));
-            throw error;
+        const newOffset = await appendToFile(this.#getPath(stagingKey), offset, source);
+        if (offset === 0) {
+            await this.#syncParentDirectory(stagingKey);
         }
-        await this.#syncParentDirectory(stagingKey);
-        return offset + destination.bytesWritten;
+        return newOffset;
     }
 
     async withUploadFile(keys, action) {

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { MediaInspectorService } from '@waxmark/server/src/media/media-inspector.service.js';
+import { DeletionService } from '@waxmark/server/src/services/deletion.service.js';
 import { StoreAuditService } from '@waxmark/server/src/services/store-audit.service.js';
 import { getUploadKeys } from '@waxmark/server/src/storage/object-keys.js';
+import { DataSource } from 'typeorm';
 import { expect, it, vi } from 'vitest';
 
 import { describeFile } from '../../support/api-client.js';
@@ -73,6 +75,14 @@ describeEachStore('the purge', ({ createInstallation }) => {
         const keptRecord = await server.user.publishRecord({ items });
         await deleteAndRunJobs(`/records/${deletedRecord.id}`);
         expect((await server.anonymous.openLink(keptRecord.slug)).body.verdict).toBe('sealed');
+    });
+
+    it('is not queued for every record when a condition is undefined', async () => {
+        await server.user.createDraft();
+        const deletion = server.app
+            .get(DeletionService)
+            .deleteRecords(server.app.get(DataSource).manager, { slug: undefined });
+        await expect(deletion).rejects.toThrow(/undefined/i);
     });
 
     it('spares an item that is added again under the id of a removed one', async () => {
