@@ -20,10 +20,14 @@ export function lockOwnedRecord(manager, ownerId, id) {
 
 export async function lockDraft(manager, ownerId, id) {
     const record = await lockOwnedRecord(manager, ownerId, id);
+    assertDraft(record);
+    return record;
+}
+
+export function assertDraft(record) {
     if (record.status !== 'draft') {
         throw new ApiError(409, 'record-published', 'This record is sealed, so it can’t be changed.');
     }
-    return record;
 }
 
 /** Returns `{ item, record }`. */
