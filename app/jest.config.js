@@ -6,13 +6,23 @@ const TRANSFORMED_PACKAGES = [
     ...['@fortawesome', '@openspacelabs', '@noble', 'canonicalize'],
 ];
 
-export default {
-    preset: 'jest-expo',
+const sharedOptions = {
     roots: ['<rootDir>', '<rootDir>/../test/app', '<rootDir>/../test/native'],
-    testMatch: ['**/*.spec.{js,jsx}'],
     setupFilesAfterEnv: ['<rootDir>/../test/app/jest-setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
     // Its `exports` has only the `import` condition, which Jest's CommonJS resolver does not use.
     moduleNameMapper: { '^canonicalize$': fileURLToPath(import.meta.resolve('canonicalize')) },
+};
+
+export default {
     testTimeout: 120_000,
+    projects: [
+        { ...sharedOptions, displayName: 'ios', preset: 'jest-expo', testMatch: ['**/*.spec.{js,jsx}'] },
+        {
+            ...sharedOptions,
+            displayName: 'android',
+            preset: 'jest-expo/android',
+            testMatch: ['<rootDir>/index.spec.js'],
+        },
+    ],
 };

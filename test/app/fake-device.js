@@ -55,7 +55,6 @@ export function createFakeDevice(network) {
         deleteDirectory: async (directory) => listFileNames(directory).forEach((name) => documentFiles.delete(name)),
         deleteTemporaryFile: async (uri) => cacheFiles.delete(uri),
         deleteTemporaryFiles: async () => cacheFiles.clear(),
-        getFreeBytes: async () => (state.isDiskFull ? 0 : Number.MAX_SAFE_INTEGER),
     };
 
     async function sendChunk({ url, headers, fileName, offset, length, onProgress, signal }) {
@@ -73,10 +72,12 @@ export function createFakeDevice(network) {
         return reply;
     }
 
-    async function openPhoto() {
+    /** Its encoder copies the bytes, so that a test can recognize an attached photo by its hash. */
+    async function openPhoto(uri) {
+        const content = readFile(documentFiles, uri.replace(files.getUri(''), ''));
         async function encode() {
             assertFreeSpace();
-            return createCacheFile();
+            return createCacheFile({ content: Buffer.from(content) });
         }
         return { width: 400, height: 300, encode, close() {} };
     }

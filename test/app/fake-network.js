@@ -65,6 +65,22 @@ export function createFakeNetwork(server) {
             isConnected = nextIsConnected;
         },
 
+        /** Lets each request for which `isMatch` holds take effect, and drops the first `lostCount` replies. */
+        loseReplies(isMatch, lostCount = Infinity) {
+            let matchCount = 0;
+            interceptRequest = async (request, forward) => {
+                const reply = await forward(request);
+                matchCount += isMatch(request) ? 1 : 0;
+                return isMatch(request) && matchCount <= lostCount ? null : reply;
+            };
+        },
+
+        /** Like setInterceptor, for only the requests for which `isMatch` holds. */
+        interceptMatching(isMatch, interceptor) {
+            interceptRequest = (request, forward) =>
+                isMatch(request) ? interceptor(request, forward) : forward(request);
+        },
+
         /** `interceptor(request, forward)` returns the reply in place of the server. Null removes it. */
         setInterceptor(interceptor) {
             interceptRequest = interceptor;

@@ -5,6 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '@waxmark/core';
 import { buildItemView } from '../../app/src/state/drafts/item-view.js';
 import { selectPublishReadiness } from '../../app/src/state/drafts/publish-readiness.js';
 import { createServices } from '../../app/src/state/services.js';
+import { createTestPhone } from './test-phone.js';
 
 /** Resolves once every promise that does not wait for a timer has settled. */
 export function flushPromises() {
@@ -51,6 +52,7 @@ export function startHeadlessApp({ props, keyValueStore }) {
 
     return {
         authActions: services.authActions,
+        sessionStore: services.sessionStore,
         environmentStore: services.environmentStore,
         stop: services.start(),
         getSession,
@@ -107,4 +109,14 @@ export async function launchApp(phone) {
     const app = startHeadlessApp(phone);
     await runUntil(() => app.getSession().status !== 'loading');
     return app;
+}
+
+/** Switches to fake timers, and returns `{ phone, app, recordId }`: a new phone, signed in, with one empty draft. */
+export async function launchWithDraft(phoneOptions) {
+    jest.useFakeTimers();
+    const phone = await createTestPhone(phoneOptions);
+    const app = await launchApp(phone);
+    const recordId = await app.createTitledDraft();
+    await flushPromises();
+    return { phone, app, recordId };
 }

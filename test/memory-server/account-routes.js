@@ -25,7 +25,7 @@ function confirmCode({ database, body }) {
     const { email, code, password } = parseInput(codeConfirmationSchema, body);
     const mail = database.mails.find(({ to }) => to === email);
     if (mail?.code !== code || mail.isUsed) {
-        throw new Refusal(401, 'invalid-code', 'That code is wrong or has expired.');
+        throw new Refusal(400, 'wrong-code', 'This code is wrong or no longer works. Check it, or ask for a new one.');
     }
     mail.isUsed = true;
     const user = database.findUserByEmail(email) ?? database.createUser({ email, displayName: mail.displayName });

@@ -15,7 +15,7 @@ export const RECORD_ROUTES = {
                 title: parseInput(draftTitleSchema, title),
                 status: 'draft',
                 permanent: false,
-                branding: false,
+                branding: true,
                 createdAt: database.getTime(),
                 items: [],
                 receipts: [],

@@ -56,7 +56,7 @@ function getOffset(item) {
 
 function assertUploadExists(item, headers) {
     if (headers['tus-resumable'] !== '1.0.0') {
-        throw new Refusal(412, 'unsupported-protocol', 'An upload needs the header Tus-Resumable: 1.0.0.');
+        throw new Refusal(412, 'unsupported-tus-version', 'An upload needs the header Tus-Resumable: 1.0.0.');
     }
     if (!item.chunks) {
         throw new Refusal(404, 'not-found', 'This upload was not found.');

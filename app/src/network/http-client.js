@@ -50,6 +50,9 @@ export function createHttpClient({ apiUrl, device, token, signal, onUnauthorized
 
     /** Sends a range of a local file as a PATCH. Aborting `abortController` cancels it. */
     async function sendFileRange(route, { address, headers, onProgress, abortController, ...range }) {
+        if (signal.aborted) {
+            throw new RequestError();
+        }
         const abort = () => abortController.abort();
         let stallTimer = setTimeout(abort, UPLOAD_STALL_TIMEOUT_MS);
         signal.addEventListener('abort', abort);

@@ -18,6 +18,7 @@ export class RequestError extends AppError {
         this.name = 'RequestError';
         this.status = response?.status ?? null;
         this.retryAfterMs = Number(response?.headers['retry-after']) * SECOND_MS || 0;
+        this.isFromApi = isFromApi;
         /** True if the API decided against the request, so that repeating it gives the same result. */
         this.isRefusal = isFromApi && this.status < 500 && !TRANSIENT_STATUSES.includes(this.status);
     }

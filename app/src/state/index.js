@@ -1,6 +1,12 @@
 // Everything that screens use of the layers beneath them.
 export { LIVE_CAPTURE_OFFLINE_MESSAGE } from '../capture/ticket-keeper.js';
-export { useBillingActions, usePlans, useReopeningRecords, useStoreSubscription } from './hooks/billing-hooks.js';
+export {
+    isReopenedByUpgrade,
+    useBillingActions,
+    usePlans,
+    useReopeningRecords,
+    useStoreSubscription,
+} from './hooks/billing-hooks.js';
 export {
     useDraft,
     useDraftActions,

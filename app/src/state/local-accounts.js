@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createAccountStorage } from '../storage/row-storage.js';
+import { isItemRecording } from './drafts/draft-model.js';
 import { openLocalDrafts } from './drafts/local-drafts.js';
 
 const DELETION_ROW = 'deletion-requested';
@@ -31,13 +32,17 @@ export function createLocalAccounts({ device, keyValueStore }) {
             clearDeletionRequest: () => storage.removeRows([DELETION_ROW]),
             isDeletionRequested: async () => (await storage.readRow(DELETION_ROW)) === true,
 
+            waitUntilNotRecording: () =>
+                waitForState(draftStore.store, ({ items }) => !Object.values(items).some(isItemRecording)),
+
             async wipe() {
                 for (const draft of draftStore.listDrafts()) {
                     await draftStore.wipeDraft(draft.id);
                 }
                 await device.files.deleteDirectory(user.id);
                 await device.files.deleteTemporaryFiles();
-                await storage.removeAllRows();
+                await storage.removeAllRowsExcept(DELETION_ROW);
+                await storage.removeRows([DELETION_ROW]);
                 openAccounts.delete(user.id);
             },
         };
@@ -53,4 +58,17 @@ export function createLocalAccounts({ device, keyValueStore }) {
     }
 
     return { openLocalAccount };
+}
+
+function waitForState(store, isReached) {
+    return new Promise((resolve) => {
+        const unsubscribe = store.subscribe(checkState);
+        function checkState() {
+            if (isReached(store.getState())) {
+                unsubscribe();
+                resolve();
+            }
+        }
+        checkState();
+    });
 }

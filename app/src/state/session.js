@@ -11,7 +11,7 @@ export const SIGN_IN_FAILED = { code: 'sign-in-failed', message: 'Sign-in failed
 
 /** Owns who is signed in. `account` stays in the store after sign-out, for screens that have yet to unmount. */
 export function createSession(context) {
-    const { apiUrl, device, queryClient } = context;
+    const { apiUrl, device, queryClient, environmentStore } = context;
     const store = createStore(() => ({ status: 'loading', user: null, account: null, signInError: null }));
     const savedSession = createSavedSession(context);
     const { openLocalAccount } = createLocalAccounts(context);
@@ -27,7 +27,12 @@ export function createSession(context) {
                 store.setState({ user: changedUser });
                 runIfSignedIn(token, () => savedSession.saveUser({ token, user: changedUser })).catch(reportError);
             },
-            onUnauthorized: () => runIfSignedIn(token, handleUnauthorized).catch(reportError),
+            async onUnauthorized() {
+                account.disconnect();
+                // Showing Sign-in unmounts the recorder, which would discard a recording in progress.
+                await account.localAccount.waitUntilNotRecording();
+                await runIfSignedIn(token, handleUnauthorized).catch(reportError);
+            },
         });
         store.setState({ status: 'signed-in', user, account, signInError: null });
         account.refreshUser();
@@ -63,6 +68,11 @@ export function createSession(context) {
         await endSession(account, { shouldWipe, signInError: shouldWipe ? null : SIGN_IN_FAILED.message });
     }
 
+    async function fetchUser(token) {
+        const onUnauthorized = () => savedSession.clear().catch(reportError);
+        return (await createApi({ apiUrl, device, token, onUnauthorized }).getAccount()).user;
+    }
+
     async function restoreSession() {
         try {
             const saved = await savedSession.load();
@@ -71,8 +81,7 @@ export function createSession(context) {
                 return;
             }
             const { token } = saved;
-            const user = saved.user ?? (await createApi({ apiUrl, device, token }).getAccount()).user;
-            await connect({ token, user });
+            await connect({ token, user: saved.user ?? (await fetchUser(token)) });
         } catch (error) {
             convertToAppError(error, device.crashReports);
             store.setState({ status: 'signed-out', signInError: SIGN_IN_FAILED.message });
@@ -90,8 +99,10 @@ export function createSession(context) {
     async function deleteAccount(account) {
         const { localAccount } = account;
         const wasRequestedBefore = await localAccount.isDeletionRequested();
-        // A full disk must not prevent the deletion.
-        await localAccount.markDeletionRequested().catch(() => {});
+        if (environmentStore.getState().isOnline) {
+            // A full disk must not prevent the deletion.
+            await localAccount.markDeletionRequested().catch(() => {});
+        }
         try {
             await account.api.deleteAccount();
         } catch (error) {

@@ -8,28 +8,30 @@ export async function readDraftRows(storage) {
 }
 
 /**
- * Writes the rows in which `state` differs from `savedState`. A draft's row decides which items exist, so item rows
- * are written before it and removed after it: a kill part-way leaves at most an item row that no draft lists.
+ * Writes the rows in which `state` differs from `savedState`. A batch is not atomic on iOS, so the order matters: a
+ * draft's row decides which items exist, so item rows are written before it and removed after it.
  */
 export async function writeChangedDraftRows(storage, savedState, state) {
-    await storage.writeRows([
-        ...listChangedRows(ITEM_PREFIX, savedState.items, state.items),
-        ...listChangedRows(DRAFT_PREFIX, savedState.drafts, state.drafts),
-    ]);
-    await storage.removeRows([
-        ...listRemovedRowNames(DRAFT_PREFIX, savedState.drafts, state.drafts),
-        ...listRemovedRowNames(ITEM_PREFIX, savedState.items, state.items),
-    ]);
+    const changedItems = listChangedEntities(savedState.items, state.items);
+    await storage.writeRows(changedItems.map((item) => [`${ITEM_PREFIX}${item.id}`, item]));
+
+    // An item that moves to a new draft must be listed there before its old draft stops listing it.
+    const changedDrafts = listChangedEntities(savedState.drafts, state.drafts);
+    const newDrafts = changedDrafts.filter(({ id }) => !savedState.drafts[id]);
+    for (const draft of new Set([...newDrafts, ...changedDrafts])) {
+        await storage.writeRows([[`${DRAFT_PREFIX}${draft.id}`, draft]]);
+    }
+
+    await storage.removeRows(listRemovedRowNames(DRAFT_PREFIX, savedState.drafts, state.drafts));
+    await storage.removeRows(listRemovedRowNames(ITEM_PREFIX, savedState.items, state.items));
 }
 
 export function indexById(entities) {
     return Object.fromEntries(entities.map((entity) => [entity.id, entity]));
 }
 
-function listChangedRows(prefix, savedEntities, entities) {
-    return Object.values(entities)
-        .filter((entity) => entity !== savedEntities[entity.id])
-        .map((entity) => [`${prefix}${entity.id}`, entity]);
+function listChangedEntities(savedEntities, entities) {
+    return Object.values(entities).filter((entity) => entity !== savedEntities[entity.id]);
 }
 
 function listRemovedRowNames(prefix, savedEntities, entities) {

@@ -8,7 +8,9 @@ export function createSavedSession({ device, keyValueStore }) {
 
     // The two stores are not written atomically. `tokenHash` stops one account's user from pairing with another's token.
     async function saveUser({ token, user }) {
-        await storage.writeRows([[USER_ROW, { user, tokenHash: await device.hashText(token) }]]);
+        const row = { user, tokenHash: await device.hashText(token) };
+        // Sign-in must work on a full disk: publishing or discarding a draft is what frees space.
+        await storage.writeRows([[USER_ROW, row]]).catch(() => {});
     }
 
     return {
@@ -18,6 +20,8 @@ export function createSavedSession({ device, keyValueStore }) {
         async load() {
             const [token, row] = await Promise.all([device.tokenStore.loadToken(), storage.readRow(USER_ROW)]);
             if (!token) {
+                // A kill during `clear` can leave the row behind.
+                await storage.removeRows(row ? [USER_ROW] : []);
                 return null;
             }
             return { token, user: row?.tokenHash === (await device.hashText(token)) ? row.user : null };
@@ -29,7 +33,8 @@ export function createSavedSession({ device, keyValueStore }) {
         },
 
         async clear() {
-            await Promise.all([device.tokenStore.clearToken(), storage.removeRows([USER_ROW])]);
+            await device.tokenStore.clearToken();
+            await storage.removeRows([USER_ROW]);
         },
     };
 }

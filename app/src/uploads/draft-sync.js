@@ -15,6 +15,8 @@ export function createDraftSync({ api, draftStore, device, recordsCache }) {
     const staleRecordIds = new Set();
 
     async function runCall(recordId, call) {
+        // The server must not learn of an item that a kill could still erase from the phone.
+        await draftStore.saveIfPossible();
         try {
             await mutex.runExclusive(() => call(recordId));
         } catch (error) {
@@ -59,8 +61,8 @@ export function createDraftSync({ api, draftStore, device, recordsCache }) {
             ...listRecordTasks((draft) => draft.isDiscarded, recordSync.sendDiscard),
             ...listRecordTasks((draft) => draft.removedItemIds.length > 0, recordSync.sendRemovals),
             ...listItemTasks((item) => item.ticketId === null),
-            ...listRecordTasks((draft) => draft.hasUnsentTitle, recordSync.sendTitle),
-            ...listRecordTasks((draft) => draft.isOnServer && draft.hasUnsentOrder, recordSync.sendOrder),
+            ...listRecordTasks(recordSync.isTitleDue, recordSync.sendTitle),
+            ...listRecordTasks(recordSync.isOrderDue, recordSync.sendOrder),
             ...[...staleRecordIds].map((id) => ({ key: id, run: () => refreshDraft(id) })),
         ],
 

@@ -1,4 +1,5 @@
 import { buildReplyChanges } from '../state/drafts/draft-model.js';
+import { CONTENT_MISMATCH } from '../state/drafts/failures.js';
 
 /** Refusals that mean that the phone's copy of the draft is out of date. */
 export const STALE_DRAFT_CODES = ['not-found', 'record-published', 'items-changed'];
@@ -21,15 +22,9 @@ export function createItemSync({ api, draftStore, recordSync }) {
 
     function applyReply(serverItem) {
         const item = draftStore.getItem(serverItem.id);
-        if (!item) {
-            return;
+        if (item) {
+            draftStore.updateItem(item.id, { ...buildReplyChanges(item, serverItem), isRetryRequested: false });
         }
-        // Claims overtake other items, and the server appends in order of arrival.
-        const index = draftStore.getDraft(item.recordId).itemIds.indexOf(item.id);
-        if (item.server === null && serverItem.position !== index) {
-            draftStore.updateDraft(item.recordId, { hasUnsentOrder: true });
-        }
-        draftStore.updateItem(item.id, { ...buildReplyChanges(item, serverItem), isRetryRequested: false });
     }
 
     async function handleRefusal(item, { code, message }) {
@@ -48,7 +43,12 @@ export function createItemSync({ api, draftStore, recordSync }) {
             return;
         }
         try {
-            applyReply(await requestChange(item));
+            const serverItem = await requestChange(item);
+            applyReply(serverItem);
+            // Without this failure, the same content would be sent again without end.
+            if (item.server !== null && serverItem.contentHash !== item.contentHash) {
+                draftStore.updateItem(id, { failure: CONTENT_MISMATCH });
+            }
         } catch (error) {
             if (!error.isRefusal || STALE_DRAFT_CODES.includes(error.code)) {
                 throw error;

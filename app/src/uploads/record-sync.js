@@ -1,5 +1,5 @@
 import { ignoreNotFound } from '../network/request-error.js';
-import { buildDraft, isDraftEditable } from '../state/drafts/draft-model.js';
+import { buildDraft, isDraftEditable, isItemOnServer } from '../state/drafts/draft-model.js';
 import { mergeMissingRecord, mergePublishedRecord, mergeServerDraft } from '../state/drafts/merge-server-record.js';
 
 /** Returns the calls that keep a draft's record in step with the server. Each is safe to repeat. */
@@ -18,10 +18,14 @@ export function createRecordSync({ api, draftStore, device, recordsCache }) {
         }
     }
 
+    function isTitleDue(draft) {
+        return isDraftEditable(draft) && draft.hasUnsentTitle;
+    }
+
     async function sendTitle(recordId) {
         await createRecordIfAbsent(recordId);
         const draft = draftStore.getDraft(recordId);
-        if (isDraftEditable(draft) && draft.hasUnsentTitle) {
+        if (isTitleDue(draft)) {
             await api.updateRecord(recordId, { title: draft.title });
             acknowledgeTitle(recordId, draft.title);
         }
@@ -30,16 +34,27 @@ export function createRecordSync({ api, draftStore, device, recordsCache }) {
     async function sendRemovals(recordId) {
         for (const itemId of draftStore.getDraft(recordId)?.removedItemIds ?? []) {
             await api.deleteItem(itemId).catch(ignoreNotFound);
-            const removedItemIds = draftStore.getDraft(recordId)?.removedItemIds.filter((id) => id !== itemId);
-            draftStore.updateDraft(recordId, { removedItemIds });
+            const draft = draftStore.getDraft(recordId);
+            if (draft) {
+                draftStore.updateDraft(recordId, {
+                    removedItemIds: draft.removedItemIds.filter((id) => id !== itemId),
+                    deletedItemIds: [...draft.deletedItemIds, itemId],
+                });
+            }
         }
     }
 
+    /** The server takes only an order that names all its items, so it waits until the server has every one. */
+    function isOrderDue(draft) {
+        return isDraftEditable(draft) && draft.hasUnsentOrder && draftStore.listItems(draft.id).every(isItemOnServer);
+    }
+
     async function sendOrder(recordId) {
+        await createRecordIfAbsent(recordId);
+        await sendRemovals(recordId);
         const draft = draftStore.getDraft(recordId);
-        if (isDraftEditable(draft) && draft.hasUnsentOrder) {
-            const itemIds = draft.itemIds.filter((itemId) => draftStore.getItem(itemId).server !== null);
-            await api.updateRecord(recordId, { itemIds });
+        if (isOrderDue(draft)) {
+            await api.updateRecord(recordId, { itemIds: draft.itemIds });
             const hasChangedSince = draftStore.getDraft(recordId)?.itemIds !== draft.itemIds;
             draftStore.updateDraft(recordId, { hasUnsentOrder: hasChangedSince });
         }
@@ -82,7 +97,11 @@ export function createRecordSync({ api, draftStore, device, recordsCache }) {
     /** Reads the record and merges it into the phone's copy, which is created if the draft was made elsewhere. */
     async function refreshDraft(recordId) {
         const record = await api.getRecord(recordId).catch(ignoreNotFound);
-        await (record ? recordsCache.putRecord(record) : recordsCache.removeRecord(recordId));
+        if (!record) {
+            await recordsCache.removeRecord(recordId);
+        } else if (record.status !== 'draft') {
+            await recordsCache.putRecord(record);
+        }
         const draft = draftStore.getDraft(recordId);
         if (isDraftEditable(draft)) {
             draftStore.applyChanges(mergeRecord(draft, record));
@@ -91,5 +110,14 @@ export function createRecordSync({ api, draftStore, device, recordsCache }) {
         }
     }
 
-    return { createRecordIfAbsent, sendTitle, sendRemovals, sendOrder, sendDiscard, refreshDraft };
+    return {
+        createRecordIfAbsent,
+        isTitleDue,
+        sendTitle,
+        sendRemovals,
+        isOrderDue,
+        sendOrder,
+        sendDiscard,
+        refreshDraft,
+    };
 }

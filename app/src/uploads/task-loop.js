@@ -9,16 +9,17 @@ const INITIAL_BACKOFF_MS = SECOND_MS;
  * After a failure the loop waits with exponential backoff, up to `maxBackoffMs`. A task that fails for any reason but
  * an unreachable server goes behind the others, so that it cannot block them.
  */
-export function createTaskLoop({ listTasks, isEnabled, maxBackoffMs, signal, onSuccess, onError }) {
+export function createTaskLoop({ listTasks, isEnabled, maxBackoffMs, onSuccess, onError }) {
     const failureCounts = new Map();
     let consecutiveFailureCount = 0;
     let backoffTimer = null;
     let isRunning = false;
+    let isStopped = false;
 
     const getFailureCount = (task) => failureCounts.get(task.key) ?? 0;
 
     function selectNextTask() {
-        if (signal.aborted || backoffTimer !== null || !isEnabled()) {
+        if (isStopped || backoffTimer !== null || !isEnabled()) {
             return undefined;
         }
         const tasks = listTasks();
@@ -36,7 +37,7 @@ export function createTaskLoop({ listTasks, isEnabled, maxBackoffMs, signal, onS
             if (error.code !== 'unreachable') {
                 failureCounts.set(task.key, getFailureCount(task) + 1);
             }
-            if (!signal.aborted) {
+            if (!isStopped) {
                 startBackoff(error);
                 onError(task.key, error);
             }
@@ -73,6 +74,10 @@ export function createTaskLoop({ listTasks, isEnabled, maxBackoffMs, signal, onS
         endBackoff();
     }
 
-    signal.addEventListener('abort', () => clearTimeout(backoffTimer));
-    return { runPendingTasks, resetBackoff };
+    function stop() {
+        isStopped = true;
+        clearTimeout(backoffTimer);
+    }
+
+    return { runPendingTasks, resetBackoff, stop };
 }

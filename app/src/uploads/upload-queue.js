@@ -31,7 +31,6 @@ export function startUploadQueue({ api, draftStore, draftSync, recordChecks, dev
     ].map((options) =>
         createTaskLoop({
             ...options,
-            signal,
             isEnabled: () => environmentStore.getState().isOnline,
             onSuccess: transfers.clearError,
             onError: handleTaskError,
@@ -58,7 +57,10 @@ export function startUploadQueue({ api, draftStore, draftSync, recordChecks, dev
     }
 
     const unsubscribe = draftStore.store.subscribe(() => loops.forEach((loop) => loop.runPendingTasks()));
-    signal.addEventListener('abort', unsubscribe);
+    signal.addEventListener('abort', () => {
+        unsubscribe();
+        loops.forEach((loop) => loop.stop());
+    });
 
     // While the app was closed, another phone may have changed a draft, or a publish request may have completed.
     refreshAllDrafts();

@@ -2,7 +2,7 @@ import { findItemCountViolation } from '@waxmark/core';
 import { draftTitleSchema, noteSchema } from '@waxmark/core/inputs';
 
 import { AppError } from '../../app-error.js';
-import { buildDraft, buildItem, isDraftEditable } from './draft-model.js';
+import { buildDraft, buildItem, isDraftEditable, isItemOnServer } from './draft-model.js';
 import { DRAFT_NOT_FOUND, DRAFT_PUBLISHED } from './failures.js';
 
 /** Returns the draft `recordId`, or throws if it is published or gone. */
@@ -44,7 +44,10 @@ export function createDraftEditing({ draftStore, device, getTier }) {
             throw new AppError(violation);
         }
         const item = buildItem({ ...fields, id: device.createId(), recordId });
-        draftStore.applyChanges({ drafts: [{ ...draft, itemIds: [...draft.itemIds, item.id] }], items: [item] });
+        // The server appends in order of arrival, and this item may overtake one that is still unsent.
+        const hasUnsentOrder = draft.hasUnsentOrder || !draftStore.listItems(recordId).every(isItemOnServer);
+        const itemIds = [...draft.itemIds, item.id];
+        draftStore.applyChanges({ drafts: [{ ...draft, itemIds, hasUnsentOrder }], items: [item] });
         return item.id;
     }
 

@@ -8,6 +8,8 @@ export function buildDraft(fields) {
         itemIds: [],
         // Items that the user removed and the server may still have.
         removedItemIds: [],
+        // Removals that the server has confirmed. A delayed request can still create such an item afterwards.
+        deletedItemIds: [],
         isOnServer: false,
         hasUnsentTitle: false,
         hasUnsentOrder: false,
@@ -61,6 +63,14 @@ export function hasLocalContent(item) {
     return !item.isFromOtherDevice && item.failure?.canRetry !== false;
 }
 
+export function isItemOnServer(item) {
+    return item.server !== null;
+}
+
+export function isItemRecording(item) {
+    return item.stage === 'recording' && hasLocalContent(item);
+}
+
 export function isItemFailed(item) {
     return item.failure !== null || (item.server?.uploadState === 'failed' && !item.isRetryRequested);
 }
@@ -71,6 +81,10 @@ export function isItemDone(item) {
 
 export function isItemWaiting(item) {
     return !isItemDone(item) && !isItemFailed(item);
+}
+
+export function isWaitingForOtherDevice(item) {
+    return item.isFromOtherDevice && !isItemDone(item);
 }
 
 /** `draft` may be undefined. */

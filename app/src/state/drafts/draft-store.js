@@ -12,7 +12,7 @@ import { selectDraftItems } from './draft-model.js';
  */
 export async function loadDraftStore({ storage, device }) {
     let savedState = await readDraftRows(storage);
-    const store = createStore(() => dropUnlinkedItems(savedState));
+    const store = createStore(() => linkItemsToDrafts(savedState));
     const saveMutex = new Mutex();
 
     const getDraft = (recordId) => store.getState().drafts[recordId];
@@ -96,8 +96,16 @@ function mergeEntities(entities, changedEntities, droppedIds) {
     return mergedEntities;
 }
 
-/** Completes a save that a kill interrupted: only items that a draft lists exist. */
-function dropUnlinkedItems({ drafts, items }) {
-    const linkedItems = Object.values(drafts).flatMap((draft) => draft.itemIds.map((itemId) => items[itemId]));
-    return { drafts, items: indexById(linkedItems) };
+/** Repairs the result of a save that a kill interrupted, so that every item is listed by exactly one draft. */
+function linkItemsToDrafts({ drafts, items }) {
+    const linkedItems = {};
+    const linkedDrafts = Object.values(drafts).map((draft) => {
+        const isListedElsewhere = ({ id, recordId }) => recordId !== draft.id && drafts[recordId]?.itemIds.includes(id);
+        const ownItems = draft.itemIds.map((id) => items[id]).filter((item) => item && !isListedElsewhere(item));
+        for (const item of ownItems) {
+            linkedItems[item.id] = item.recordId === draft.id ? item : { ...item, recordId: draft.id };
+        }
+        return ownItems.length === draft.itemIds.length ? draft : { ...draft, itemIds: ownItems.map(({ id }) => id) };
+    });
+    return { drafts: indexById(linkedDrafts), items: linkedItems };
 }

@@ -24,6 +24,12 @@ export const REMOVED_ON_SERVER = {
     canRetry: true,
 };
 
+export const CONTENT_MISMATCH = {
+    code: 'content-mismatch',
+    message: 'This changed on its way to the server.',
+    canRetry: true,
+};
+
 export const DRAFT_NOT_FOUND = { code: 'not-found', message: 'This draft no longer exists.' };
 
 export const DRAFT_PUBLISHED = {

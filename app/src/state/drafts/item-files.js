@@ -2,16 +2,13 @@ import { convertToAppError } from '../../app-error.js';
 import { FileRefusedError } from '../../capture/file-refused-error.js';
 import { prepareAttachment } from '../../capture/prepare-attachment.js';
 import { processCapturedFile } from '../../capture/process-captured-file.js';
-
-/** Returns the name of an item's file without its extension. Each account has its own directory. */
-export function buildFileBaseName(accountId, itemId) {
-    return `${accountId}/${itemId}`;
-}
+import { buildFileBaseName } from './file-names.js';
 
 /** Returns the steps that take a `preparing` item's file from the cache to the app's documents, and hash it. */
 export function createItemFiles({ accountId, draftStore, device, getTier }) {
-    async function storeFile({ id, ticketId, sourceUri, sourceSize }) {
-        const baseName = buildFileBaseName(accountId, id);
+    async function storeFile(item) {
+        const { id, ticketId, sourceUri, sourceSize } = item;
+        const baseName = buildFileBaseName(accountId, item);
         const file = ticketId
             ? { fileName: await device.files.adoptFile(sourceUri, baseName) }
             : await prepareAttachment(device, { asset: { uri: sourceUri, ...sourceSize }, tier: getTier(), baseName });

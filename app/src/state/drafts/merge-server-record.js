@@ -1,11 +1,13 @@
 // Merges the server's copy of a record into the phone's. Unsent local edits win, and content that this phone holds is
 // never dropped on the server's word alone.
-import { buildDraft, buildItem, buildReplyChanges, hasLocalContent } from './draft-model.js';
+import { buildDraft, buildItem, buildReplyChanges, hasLocalContent, isItemOnServer } from './draft-model.js';
 import { REMOVED_ON_SERVER } from './failures.js';
 
 /** Returns the changes (see applyChanges) that merge the server's draft `record` into `draft` and its `items`. */
 export function mergeServerDraft({ draft, items, record }) {
-    const serverItems = record.items.filter(({ id }) => !draft.removedItemIds.includes(id));
+    const recreatedItemIds = record.items.map(({ id }) => id).filter((id) => draft.deletedItemIds.includes(id));
+    const removedItemIds = [...new Set([...draft.removedItemIds, ...recreatedItemIds])];
+    const serverItems = record.items.filter(({ id }) => !removedItemIds.includes(id));
     const serverItemIds = serverItems.map(({ id }) => id);
     const localItems = new Map(items.map((item) => [item.id, item]));
     const removal = markRemovedOnServer(items.filter((item) => !serverItemIds.includes(item.id)));
@@ -15,15 +17,15 @@ export function mergeServerDraft({ draft, items, record }) {
         ...(draft.hasUnsentOrder ? keptItems.map(({ id }) => id) : applyServerOrder(keptItems, serverItemIds)),
         ...serverItemIds.filter((id) => !localItems.has(id)),
     ];
-    const sharedItemIds = itemIds.filter((id) => serverItemIds.includes(id));
 
     const mergedDraft = {
         ...draft,
         itemIds,
+        removedItemIds,
         isOnServer: true,
         createdAt: record.createdAt,
         title: draft.hasUnsentTitle ? draft.title : record.title,
-        hasUnsentOrder: sharedItemIds.some((id, index) => id !== serverItemIds[index]),
+        hasUnsentOrder: itemIds.some((id, index) => id !== serverItemIds[index]),
     };
     const mergedItems = serverItems.map((serverItem) => mergeItem(localItems.get(serverItem.id), serverItem));
     return { drafts: [mergedDraft], items: [...mergedItems, ...removal.items], droppedIds: removal.droppedIds };
@@ -37,7 +39,7 @@ export function mergeMissingRecord({ draft, items }) {
     const removal = markRemovedOnServer(items);
     const itemIds = draft.itemIds.filter((id) => !removal.droppedIds.includes(id));
     const { id, title, createdAt } = draft;
-    return { ...removal, drafts: [buildDraft({ id, title, createdAt, itemIds })] };
+    return { ...removal, drafts: [buildDraft({ id, title, createdAt, itemIds, hasUnsentOrder: true })] };
 }
 
 /**
@@ -61,7 +63,7 @@ export function mergePublishedRecord({ draft, items, sealedItems, publication, c
 
     const drafts = [{ ...draft, publication, itemIds: draft.itemIds.filter((id) => !unsealedItemIds.includes(id)) }];
     if (movedItems.length > 0) {
-        drafts.unshift(buildDraft({ id: newDraftId, title: draft.title, itemIds: movedItemIds }));
+        drafts.unshift(buildDraft({ id: newDraftId, title: draft.title, itemIds: movedItemIds, hasUnsentOrder: true }));
     }
     return { drafts, items: movedItems, droppedIds: unsealedItemIds.filter((id) => !movedItemIds.includes(id)) };
 }
@@ -81,7 +83,7 @@ function mergeItem(localItem, serverItem) {
 
 /** Returns `{ items, droppedIds }` for those of `absentItems` that the server once had. */
 function markRemovedOnServer(absentItems) {
-    const removedItems = absentItems.filter((item) => item.server !== null);
+    const removedItems = absentItems.filter(isItemOnServer);
     return {
         items: removedItems
             .filter(hasLocalContent)
@@ -96,7 +98,7 @@ function markUnsent(item) {
 
 /** Returns the ids of `items` with the acknowledged ones in the server's order. The others keep their indexes. */
 function applyServerOrder(items, serverItemIds) {
-    const acknowledgedIds = new Set(items.filter((item) => item.server !== null).map(({ id }) => id));
+    const acknowledgedIds = new Set(items.filter(isItemOnServer).map(({ id }) => id));
     const orderedIds = serverItemIds.filter((id) => acknowledgedIds.has(id));
     const movableIds = new Set(orderedIds);
     return items.map(({ id }) => (movableIds.has(id) ? orderedIds.shift() : id));

@@ -1,6 +1,6 @@
 import { findDraftViolation, formatCount } from '@waxmark/core';
 
-import { isItemDone, isItemFailed, selectDraftItems } from './draft-model.js';
+import { isItemDone, isItemFailed, isWaitingForOtherDevice, selectDraftItems } from './draft-model.js';
 import { getDowngradeMessage, getItemOrigin } from './item-view.js';
 
 /** Returns why the draft `recordId` cannot be published yet (`blocker`), and what the Publish sheet summarizes. */
@@ -36,6 +36,11 @@ function findBlocker({ title, items, tier, isOnline }) {
     }
     if (!isOnline) {
         return { code: 'offline', message: 'Publishing needs a connection.' };
+    }
+    const foreignIndex = items.findIndex(isWaitingForOtherDevice);
+    if (foreignIndex >= 0) {
+        const message = `Item ${foreignIndex + 1} is still on another phone. Open the app there, or remove the item.`;
+        return { code: 'uploads-incomplete', message };
     }
     const waitingCount = items.filter((item) => !isItemDone(item)).length;
     if (waitingCount > 0) {

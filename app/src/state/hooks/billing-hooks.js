@@ -33,7 +33,12 @@ export function useStoreSubscription() {
     return query.data ?? null;
 }
 
-/** Returns the expired records that were published on Free, whose links an upgrade opens again. */
+/** Returns whether an upgrade opens the expired `record`'s link again: it was published on Free, or as permanent. */
+export function isReopenedByUpgrade(record) {
+    return record.branding || record.permanent;
+}
+
+/** Returns `{ records, isLoading, error, refresh }`, with every expired record whose link an upgrade opens again. */
 export function useReopeningRecords() {
     const { id: accountId, api } = useAccount();
     const query = useQuery({
@@ -43,7 +48,7 @@ export function useReopeningRecords() {
             let cursor;
             do {
                 const page = await api.listRecords({ status: 'expired', cursor });
-                records.push(...page.records.filter((record) => record.branding));
+                records.push(...page.records.filter(isReopenedByUpgrade));
                 cursor = page.nextCursor;
             } while (cursor);
             return records;

@@ -1,21 +1,22 @@
-import { replaceEqualDeep, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { SECOND_MS } from '@waxmark/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { hasLocalContent, isDraftEditable, isItemDone, selectDraftItems } from '../drafts/draft-model.js';
+import {
+    hasLocalContent,
+    isDraftEditable,
+    isItemDone,
+    isWaitingForOtherDevice,
+    selectDraftItems,
+} from '../drafts/draft-model.js';
 import { DRAFT_NOT_FOUND, DRAFT_PUBLISHED } from '../drafts/failures.js';
 import { buildItemView } from '../drafts/item-view.js';
 import { selectPublishReadiness } from '../drafts/publish-readiness.js';
 import { useAccount, useIsOnline, usePlatform, useTier } from './session-hooks.js';
+import { createStableSelector } from './stable-selector.js';
 
-/** Wraps `selector` so that equal parts of successive results keep their identity, and so cause no redraw. */
-export function createStableSelector(selector) {
-    let result;
-    return (state) => {
-        result = replaceEqualDeep(result, selector(state));
-        return result;
-    };
-}
+const OTHER_DEVICE_POLL_INTERVAL_MS = 5 * SECOND_MS;
 
 export function useDraftActions() {
     return useAccount().draftActions;
@@ -35,6 +36,9 @@ export function useDraft(recordId) {
         [recordId],
     );
     const draft = useStore(draftStore.store, selectDraft);
+    const shouldPoll = useStore(draftStore.store, (state) =>
+        selectDraftItems(state, recordId).some(isWaitingForOtherDevice),
+    );
     const query = useQuery({
         queryKey: [accountId, 'draft', recordId],
         async queryFn() {
@@ -43,6 +47,7 @@ export function useDraft(recordId) {
             }
             return null;
         },
+        refetchInterval: shouldPoll && OTHER_DEVICE_POLL_INTERVAL_MS,
     });
 
     if (draft || query.isPending) {

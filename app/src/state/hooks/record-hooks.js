@@ -12,7 +12,7 @@ export function useRecordActions() {
     return useAccount().recordActions;
 }
 
-/** Returns `{ record, isLoading, error, refresh }`. Until the server answers, `record` is the list's copy. */
+/** Returns `{ record, error, refresh }`. Until the server answers, `record` is the list's copy. */
 export function useRecord(recordId) {
     const { id: accountId, api, recordsCache } = useAccount();
     const query = useQuery({
@@ -30,7 +30,7 @@ export function useRecord(recordId) {
     });
     const isDeleted = query.error?.code === 'not-found';
     const record = isDeleted ? null : (query.data ?? recordsCache.findCachedRecord(recordId) ?? null);
-    return { record, isLoading: query.isPending && !record, error: query.error, refresh: query.refetch };
+    return { record, error: query.error, refresh: query.refetch };
 }
 
 /** Returns `{ isChecking, error, result, recheck }`. `result` only ever comes from this caller's latest check. */
@@ -71,7 +71,6 @@ export function useReceipts(recordId, { passwordOk = true } = {}) {
         wrongPasswordCount: pages[0]?.wrongPasswordCount ?? 0,
         isLoading: query.isLoading,
         error: query.error,
-        hasMore: query.hasNextPage,
         loadMore: () => loadNextPage(query),
         isLoadingMore: query.isFetchingNextPage,
         refresh: query.refetch,

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import { isDraftEditable } from '../drafts/draft-model.js';
 import { buildRecordRows } from '../records/record-rows.js';
 import { flattenRecordPages } from '../records/records-cache.js';
-import { createStableSelector } from './draft-hooks.js';
 import { useAccount, usePlatform } from './session-hooks.js';
+import { createStableSelector } from './stable-selector.js';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -17,7 +17,6 @@ export function useRecords(typedSearchText = '') {
     const { device } = usePlatform();
     const searchText = useDebouncedValue(typedSearchText.trim(), SEARCH_DEBOUNCE_MS);
     const query = useInfiniteQuery(recordsCache.buildListOptions(searchText));
-    const [isRefreshing, setIsRefreshing] = useState(false);
 
     // Until the server has answered a search, and when it cannot, the records already on the phone are searched.
     const serverRecords = useMemo(
@@ -45,11 +44,9 @@ export function useRecords(typedSearchText = '') {
     }, [serverRecords, draftStore, queue]);
 
     async function refresh() {
-        setIsRefreshing(true);
         recordsCache.dropLaterPages(searchText);
         queue.refreshAllDrafts();
         await Promise.all([query.refetch(), refreshUser()]);
-        setIsRefreshing(false);
     }
 
     const hasServerReply = query.data !== undefined && !query.data.pages[0].isLastCopy;
@@ -57,9 +54,7 @@ export function useRecords(typedSearchText = '') {
         records,
         isLoading: records.length === 0 && !hasServerReply && !query.isError,
         error: query.error,
-        isLastCopy: query.isError && records.length > 0,
         refresh,
-        isRefreshing,
         loadMore: () => loadNextPage(query),
         isLoadingMore: query.isFetchingNextPage,
     };

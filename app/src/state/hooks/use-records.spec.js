@@ -69,7 +69,7 @@ describe('offline after a restart', () => {
     test('the list opens from its last copy', async () => {
         const { result, getTitles } = await renderRecords();
 
-        await waitFor(() => expect(result.current.isLastCopy).toBe(true));
+        await waitFor(() => expect(result.current.error?.code).toBe('unreachable'));
         expect(getTitles()).toEqual(['Sofa', 'Parcel 1']);
     });
 

@@ -47,7 +47,7 @@ export function createPublishing(dependencies) {
         } catch (error) {
             // The record may be published after all, or the refusal may have failed some of its items.
             queue.requestRefresh(recordId);
-            throw error.code === 'unreachable' ? new AppError(PUBLISH_UNCONFIRMED) : error;
+            throw error.isFromApi ? error : new AppError(PUBLISH_UNCONFIRMED);
         }
     }
 

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@waxmark/core';
-import { advanceTime, flushPromises, launchApp } from '@waxmark/test/app/headless-app.js';
-import { createTestPhone } from '@waxmark/test/app/test-phone.js';
+import { advanceTime, flushPromises, launchApp, launchWithDraft } from '@waxmark/test/app/headless-app.js';
 
 let phone;
 let app;
@@ -10,27 +9,13 @@ const isPublishRequest = ({ url }) => url.endsWith('/publish');
 const isCheckRequest = ({ url }) => url.endsWith('/check');
 const getServerRecord = () => phone.server.database.records.get(recordId);
 
-/** Lets each matching request take effect, and drops the first `lostCount` replies. */
-function loseReplies(isMatch, lostCount = Infinity) {
-    let matchCount = 0;
-    phone.network.setInterceptor(async (request, forward) => {
-        const reply = await forward(request);
-        return isMatch(request) && ++matchCount <= lostCount ? null : reply;
-    });
-}
-
 beforeEach(async () => {
-    jest.useFakeTimers();
-    phone = await createTestPhone({ tier: 'pro' });
-    app = await launchApp(phone);
-    recordId = await app.createTitledDraft();
+    ({ phone, app, recordId } = await launchWithDraft({ tier: 'pro' }));
     await app.takePhoto(recordId);
     await app.attachFiles(recordId, [{}]);
     await app.actions.addNote(recordId, 'Keys left with the agent.');
     await flushPromises();
 });
-
-afterEach(() => app.stop());
 
 test('publishing gives the link with a sealed verdict', async () => {
     const result = await app.actions.publishDraft(recordId);
@@ -106,7 +91,7 @@ test('the files stay when the record is tampered with before its first check', a
 });
 
 test('the files stay while the check cannot run, and leave after it has run at a later launch', async () => {
-    loseReplies(isCheckRequest);
+    phone.network.loseReplies(isCheckRequest);
     expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'unverifiable' });
     expect(phone.device.documentFiles.size).toBe(2);
 
@@ -118,7 +103,7 @@ test('the files stay while the check cannot run, and leave after it has run at a
 });
 
 test('a lost publish reply still gives the link', async () => {
-    loseReplies(isPublishRequest, 1);
+    phone.network.loseReplies(isPublishRequest, 1);
 
     const result = await app.actions.publishDraft(recordId, { password: 'secret' });
 
@@ -126,7 +111,7 @@ test('a lost publish reply still gives the link', async () => {
 });
 
 test('when every publish reply is lost, the app finds the published record by itself', async () => {
-    loseReplies(isPublishRequest);
+    phone.network.loseReplies(isPublishRequest);
 
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
     await flushPromises();
@@ -136,7 +121,7 @@ test('when every publish reply is lost, the app finds the published record by it
 });
 
 test('trying again after an unconfirmed publish gives the link', async () => {
-    loseReplies(isPublishRequest, 2);
+    phone.network.loseReplies(isPublishRequest, 2);
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
     await flushPromises();
 
@@ -144,7 +129,7 @@ test('trying again after an unconfirmed publish gives the link', async () => {
 });
 
 test('a password added after an unconfirmed publish is not reported as set', async () => {
-    loseReplies(isPublishRequest, 2);
+    phone.network.loseReplies(isPublishRequest, 2);
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
     await flushPromises();
 

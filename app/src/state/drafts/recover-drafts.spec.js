@@ -1,0 +1,96 @@
+import { MINUTE_MS } from '@waxmark/core';
+import { advanceTime, flushPromises, launchWithDraft } from '@waxmark/test/app/headless-app.js';
+import { startKillableApp } from '@waxmark/test/app/killable-app.js';
+
+async function launchAndSettle(phone) {
+    const app = startKillableApp(phone);
+    await advanceTime(MINUTE_MS);
+    return app;
+}
+
+/**
+ * Runs `act` on a draft with one photo, once for each step at which the app can be killed during it and the sync that
+ * follows. `check` gets the next launch, and `isConfirmed` if `act` had resolved before the kill.
+ */
+async function checkKillAtEveryStep(act, check) {
+    for (let stepCount = 0, wasKilled = true; wasKilled; stepCount += 1) {
+        const { phone, app: setupApp, recordId } = await launchWithDraft({ tier: 'pro' });
+        await setupApp.takePhoto(recordId);
+        await flushPromises();
+        setupApp.stop();
+
+        const killedApp = await launchAndSettle(phone);
+        killedApp.killAfterSteps(stepCount);
+        const isConfirmed = await killedApp.completeUnlessKilled(act(killedApp, recordId));
+        await flushPromises();
+        wasKilled = killedApp.isKilled();
+        killedApp.kill();
+
+        const fileCountAtKill = phone.device.documentFiles.size;
+        const app = await launchAndSettle(phone);
+        const serverRecord = phone.server.database.records.get(recordId);
+        await check({ phone, app, recordId, serverRecord, isConfirmed, fileCountAtKill });
+    }
+}
+
+test('a kill at any step after a photo has left the cache keeps it, live', () =>
+    checkKillAtEveryStep(
+        (app, recordId) => app.takePhoto(recordId),
+        ({ app, recordId, serverRecord, fileCountAtKill }) => {
+            expect(serverRecord.items.length).toBeGreaterThanOrEqual(fileCountAtKill);
+            expect(app.listItems(recordId)).toMatchObject(
+                serverRecord.items.map(() => ({ status: 'done', origin: 'live' })),
+            );
+        },
+    ));
+
+test('a kill at any step of a recording keeps it live, or shows it as failed and removable', () =>
+    checkKillAtEveryStep(
+        async (app, recordId) => app.finishRecording(await app.startRecording(recordId, 'video'), { kind: 'video' }),
+        async ({ app, recordId, fileCountAtKill }) => {
+            const [, video] = app.listItems(recordId);
+            if (fileCountAtKill === 2) {
+                expect(video).toMatchObject({ status: 'done', origin: 'live' });
+            } else if (video?.status === 'failed') {
+                expect(video).toMatchObject({ canRetry: false, statusMessage: expect.stringContaining('was closed') });
+                await app.actions.removeItem(video.id);
+            }
+            expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'sealed' });
+        },
+    ));
+
+test('a kill at any step of attaching finishes each file or shows it as failed, and leaves no stray file', () =>
+    checkKillAtEveryStep(
+        (app, recordId) => app.attachFiles(recordId, [{}, { kind: 'video' }]),
+        ({ phone, app, recordId, isConfirmed }) => {
+            const statuses = app.listItems(recordId).map((item) => item.status);
+            expect(statuses.join()).toMatch(
+                isConfirmed ? /^done,done,done$/ : /^done(,done,done|,failed,done|,done,failed)?$/,
+            );
+            expect(phone.device.documentFiles.size).toBe(statuses.filter((status) => status === 'done').length);
+        },
+    ));
+
+test('a kill at any step of publishing leaves a whole draft, or a sealed record and no files', () =>
+    checkKillAtEveryStep(
+        (app, recordId) => app.actions.publishDraft(recordId),
+        ({ phone, app, recordId, serverRecord }) => {
+            const expectedCount = serverRecord.status === 'draft' ? 1 : 0;
+            expect([app.listItems(recordId).length, phone.device.documentFiles.size]).toEqual([
+                expectedCount,
+                expectedCount,
+            ]);
+        },
+    ));
+
+test('a kill at any step of deleting the account leaves everything, or nothing on the phone', () =>
+    checkKillAtEveryStep(
+        (app) => app.authActions.deleteAccount(),
+        ({ phone, app, recordId, serverRecord }) => {
+            if (serverRecord) {
+                expect([app.listItems(recordId).length, phone.device.documentFiles.size]).toEqual([1, 1]);
+            } else {
+                expect([...phone.keyValueStore.rows.keys(), ...phone.device.documentFiles.keys()]).toEqual([]);
+            }
+        },
+    ));
