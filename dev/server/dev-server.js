@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { createKeyFile, createServer, parseSettings, StartupError } from '@waxmark/server';
+import { createKeyFile, createServer, parseSettings, startListening } from '@waxmark/server';
 
 import { createFileOnce } from './create-file-once.js';
 import { createDatabaseIfAbsent } from './database.js';
@@ -49,16 +49,10 @@ export async function startDevServer({
             logDestination,
             middleware: [allowLoopbackOrigins, createDevRoutes({ getApp: () => app, clock, inbox, localGoogle })],
         });
-        await app.listen(settings.port, settings.host);
+        await startListening(app, settings);
         return { app, settings, clock, inbox, localGoogle, close };
     } catch (error) {
         await close();
-        throw error.code === 'EADDRINUSE' ? new PortInUseError('PORT', error.port) : error;
-    }
-}
-
-export class PortInUseError extends StartupError {
-    constructor(variableName, port) {
-        super(`Port ${port} is in use. Stop the program that listens on it, or set ${variableName} to a free port.`);
+        throw error;
     }
 }

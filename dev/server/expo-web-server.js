@@ -4,10 +4,8 @@ import { createRequire } from 'node:module';
 import net from 'node:net';
 import path from 'node:path';
 
-import { StartupError } from '@waxmark/server';
+import { PortInUseError, StartupError } from '@waxmark/server';
 import { waitUntil } from '@waxmark/test/support/wait-until.js';
-
-import { PortInUseError } from './dev-server.js';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const EXPO_PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');

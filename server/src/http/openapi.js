@@ -19,9 +19,19 @@ export function serveOpenApiDocument(app, { publicUrl }) {
         .addSecurityRequirements('bearer')
         .addGlobalResponse({ status: 'default', description: 'A refusal or a failure.', schema: REFUSAL_SCHEMA })
         .build();
-    SwaggerModule.setup('openapi', app, SwaggerModule.createDocument(app, config), {
-        ui: false,
-        raw: ['json'],
-        jsonDocumentUrl: 'openapi.json',
-    });
+    const document = SwaggerModule.createDocument(app, config);
+    for (const [path, pathItem] of Object.entries(document.paths)) {
+        pathItem.parameters = listPathParameters(path);
+    }
+    SwaggerModule.setup('openapi', app, document, { ui: false, raw: ['json'], jsonDocumentUrl: 'openapi.json' });
+}
+
+/** OpenAPI requires every path parameter to be declared, and @nestjs/swagger omits those that have no schema. */
+function listPathParameters(path) {
+    return [...path.matchAll(/{(\w+)}/g)].map(([, name]) => ({
+        name,
+        in: 'path',
+        required: true,
+        schema: { type: 'string' },
+    }));
 }

@@ -5,6 +5,7 @@ import { formatCount, HOUR_MS, MINUTE_MS, SECOND_MS } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
 import { KeyringService } from '../cryptography/keyring.service.js';
+import { KeyedBatcher } from '../database/keyed-batcher.js';
 import { ApiError } from '../http/api-error.js';
 import { CLOCK } from '../injection-tokens.js';
 
@@ -13,6 +14,7 @@ import { CLOCK } from '../injection-tokens.js';
 @Dependencies(DataSource, KeyringService, CLOCK)
 export class RateLimitsService {
     #secret;
+    #useBatcher = new KeyedBatcher((uses) => this.#addUses(uses));
 
     constructor(dataSource, keyring, clock) {
         this.dataSource = dataSource;
@@ -29,18 +31,10 @@ export class RateLimitsService {
      * Each `scope` of a subject has its own counter.
      */
     async consume({ name, maxCount, windowMs }, subject, scope = '') {
-        const now = this.clock.now();
-        const [{ useCount, expiresAt }] = await this.dataSource.query(
-            `INSERT INTO rate_limits AS counter ("subjectHash", name, "scopeHash", "useCount", "expiresAt")
-             VALUES ($1, $2, $3, 1, $4)
-             ON CONFLICT ("subjectHash", name, "scopeHash") DO UPDATE SET
-                "useCount" = CASE WHEN counter."expiresAt" > $5 THEN counter."useCount" + 1 ELSE 1 END,
-                "expiresAt" = CASE WHEN counter."expiresAt" > $5 THEN counter."expiresAt" ELSE $4 END
-             RETURNING "useCount", "expiresAt"`,
-            [this.#hashValue(subject), name, this.#hashValue(scope), new Date(now.getTime() + windowMs), now],
-        );
+        const key = [this.#hashValue(subject), name, this.#hashValue(scope)];
+        const { useCount, remainingMs } = await this.#useBatcher.submitValue(key.join(), { key, windowMs });
         if (useCount > maxCount) {
-            throw createRateLimitError(expiresAt - now);
+            throw createRateLimitError(remainingMs);
         }
     }
 
@@ -57,6 +51,23 @@ export class RateLimitsService {
     async deleteCounters(manager, subjects) {
         const subjectHashes = subjects.map((subject) => this.#hashValue(subject));
         await manager.query('DELETE FROM rate_limits WHERE "subjectHash" = ANY($1)', [subjectHashes]);
+    }
+
+    /** Adds concurrent `uses` of one counter in one statement, and returns `{ useCount, remainingMs }` for each. */
+    async #addUses(uses) {
+        const [{ key, windowMs }] = uses;
+        const now = this.clock.now();
+        const [{ useCount, expiresAt }] = await this.dataSource.query(
+            `INSERT INTO rate_limits AS counter ("subjectHash", name, "scopeHash", "useCount", "expiresAt")
+             VALUES ($1, $2, $3, $4, $5)
+             ON CONFLICT ("subjectHash", name, "scopeHash") DO UPDATE SET
+                "useCount" = CASE WHEN counter."expiresAt" > $6 THEN counter."useCount" + $4 ELSE $4 END,
+                "expiresAt" = CASE WHEN counter."expiresAt" > $6 THEN counter."expiresAt" ELSE $5 END
+             RETURNING "useCount", "expiresAt"`,
+            [...key, uses.length, new Date(now.getTime() + windowMs), now],
+        );
+        const previousCount = useCount - uses.length;
+        return uses.map((use, index) => ({ useCount: previousCount + index + 1, remainingMs: expiresAt - now }));
     }
 
     #hashValue(value) {
