@@ -10,7 +10,7 @@ import { CameraMessage } from './CameraMessage.jsx';
 
 export function OfflineMessage({ recordId, itemCount }) {
     const navigation = useNavigation();
-    const attachFromLibrary = useAttachFromLibrary(recordId, itemCount);
+    const { attachFromLibrary } = useAttachFromLibrary(recordId, itemCount);
     const [isAttaching, setIsAttaching] = useState(false);
 
     async function attachAndClose() {

@@ -10,7 +10,9 @@ export function Viewfinder({ aspectRatio, children }) {
     const width = Math.min(availableSize.width, availableSize.height * aspectRatio);
     return (
         <View style={styles.container} onLayout={(event) => setAvailableSize(event.nativeEvent.layout)}>
-            <View style={{ width, aspectRatio }}>{children}</View>
+            <View testID="viewfinder" style={{ width, aspectRatio }}>
+                {children}
+            </View>
         </View>
     );
 }

@@ -20,11 +20,11 @@ export function useRecording({ recordId, kind, recorder }) {
     const [isRecording, setIsRecording] = useState(false);
     const [elapsedSec, setElapsedSec] = useState(0);
     const [endMessage, setEndMessage] = useState(null);
-    const stopReason = useRef(null);
+    const stopRequest = useRef(null);
     const maxDurationSec = getMaxDurationSec(kind, tier);
 
     function requestStop(reason) {
-        stopReason.current ??= reason;
+        stopRequest.current ??= { reason, time: performance.now() };
         recorder.stop();
     }
 
@@ -38,11 +38,13 @@ export function useRecording({ recordId, kind, recorder }) {
 
     async function recordFile() {
         const startTime = performance.now();
-        const getElapsedSec = () => Math.min((performance.now() - startTime) / SECOND_MS, maxDurationSec);
+        // In the background, the recorder's result can arrive long after the request to stop.
+        const getEndTime = () => stopRequest.current?.time ?? performance.now();
+        const getElapsedSec = () => Math.min(Math.max(getEndTime() - startTime, 0) / SECOND_MS, maxDurationSec);
         const timer = setInterval(() => {
             setElapsedSec(getElapsedSec());
             // A native recorder ignores a stop that arrives while it is still starting.
-            if (stopReason.current) {
+            if (stopRequest.current) {
                 recorder.stop();
             }
         }, TICK_INTERVAL_MS);
@@ -58,7 +60,7 @@ export function useRecording({ recordId, kind, recorder }) {
     }
 
     async function recordItem(ticket) {
-        stopReason.current = null;
+        stopRequest.current = null;
         setEndMessage(null);
         const itemId = await actions.startRecording(recordId, { kind, ticket });
         const file = await recordFile().catch(async (error) => {
@@ -66,7 +68,7 @@ export function useRecording({ recordId, kind, recorder }) {
             capture.throwCaptureError(RECORDER_ERROR_MESSAGE, error);
         });
         await actions.finishRecording(itemId, file);
-        if (stopReason.current !== 'user') {
+        if (stopRequest.current?.reason !== 'user') {
             setEndMessage(describeUnrequestedEnd(file.durationSec, maxDurationSec));
         }
     }

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { useSession } from '../../state/index.js';
 import { Icon } from '../../ui/Icon.jsx';
+import { Spinner } from '../../ui/Spinner.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles, SHAPE } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.jsx';
@@ -20,7 +21,7 @@ export function AddItemBar({ recordId, itemCount }) {
     const navigation = useNavigation();
     const { tier } = useSession();
     const showRefusal = useRefusalDialog();
-    const attachFromLibrary = useAttachFromLibrary(recordId, itemCount);
+    const { attachFromLibrary, isPicking } = useAttachFromLibrary(recordId, itemCount);
     const isVideoLocked = findItemViolation({ kind: 'video' }, tier) !== null;
 
     function addIfNotFull(addItem) {
@@ -53,6 +54,7 @@ export function AddItemBar({ recordId, itemCount }) {
                 icon={faPaperclip}
                 label="Attach"
                 name="Attach from library"
+                isBusy={isPicking}
                 onPress={() => addIfNotFull(attachFromLibrary)}
             />
         </View>
@@ -60,11 +62,13 @@ export function AddItemBar({ recordId, itemCount }) {
 }
 
 // Five labels share one row, so they scale only a little. As in a tab bar, iOS magnifies one on a long press.
-function AddItemButton({ icon, label, name = label, needsPro = false, onPress }) {
+function AddItemButton({ icon, label, name = label, needsPro = false, isBusy = false, onPress }) {
     const styles = useStyles();
     return (
         <Touchable
             aria-label={name}
+            aria-busy={isBusy}
+            disabled={isBusy}
             accessibilityHint={needsPro ? 'Needs Pro' : undefined}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
@@ -72,7 +76,7 @@ function AddItemButton({ icon, label, name = label, needsPro = false, onPress })
             onPress={onPress}
         >
             <View style={styles.tile}>
-                <Icon icon={icon} size={19} color="brand" />
+                {isBusy ? <Spinner /> : <Icon icon={icon} size={19} color="brand" />}
                 {needsPro && (
                     <Text variant="badge" color="page" allowFontScaling={false} style={styles.proBadge}>
                         PRO

@@ -70,6 +70,7 @@ export function DraftEditor({ draft }) {
         >
             <FlatList
                 ref={listRef}
+                testID="draft-items"
                 data={draft.itemIds}
                 keyExtractor={(itemId) => itemId}
                 renderItem={renderRow}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useState } from 'react';
 
 import { PICKER_OPTIONS } from '../../capture/prepare-attachment.js';
 import { useDraftActions, usePlatform, useSession } from '../../state/index.js';
@@ -11,8 +12,8 @@ const PICKER_ERROR_MESSAGE =
     'Your library couldn’t hand over those files. Check that they are photos or videos, and that this phone has room for them.';
 
 /**
- * Returns `attachFromLibrary()`, which resolves to the number of files attached. The system picker runs outside the
- * app, so no library permission is requested.
+ * Returns `attachFromLibrary()`, which resolves to the number of files attached, and `isPicking`, which stays true
+ * while the system exports the selection. The picker runs outside the app, so it needs no library permission.
  */
 export function useAttachFromLibrary(recordId, itemCount) {
     const navigation = useNavigation();
@@ -21,8 +22,10 @@ export function useAttachFromLibrary(recordId, itemCount) {
     const { attachAssets } = useDraftActions();
     const { showAlert } = useDialogs();
     const showRefusal = useRefusalDialog();
+    const [isPicking, setIsPicking] = useState(false);
 
     async function pickAssets() {
+        setIsPicking(true);
         try {
             const selectionLimit = limits.maxItems - itemCount;
             const { assets } = await launchImageLibraryAsync({ ...PICKER_OPTIONS, selectionLimit });
@@ -30,6 +33,8 @@ export function useAttachFromLibrary(recordId, itemCount) {
         } catch (cause) {
             device.crashReports.reportError(cause);
             throw new Error(PICKER_ERROR_MESSAGE, { cause });
+        } finally {
+            setIsPicking(false);
         }
     }
 
@@ -42,7 +47,7 @@ export function useAttachFromLibrary(recordId, itemCount) {
         }
     }
 
-    return async function attachFromLibrary() {
+    async function attachFromLibrary() {
         try {
             const assets = await pickAssets();
             if (assets.length === 0) {
@@ -55,7 +60,9 @@ export function useAttachFromLibrary(recordId, itemCount) {
             await showAlert({ title: 'Nothing was attached', message: error.message });
             return 0;
         }
-    };
+    }
+
+    return { attachFromLibrary, isPicking };
 }
 
 /** Files are numbered in the order of selection, because Android's picker does not report reliable names. */

@@ -31,6 +31,7 @@ export function PublishScreen({ navigation, route }) {
     const { draft, error: draftError } = useDraft(recordId);
     const readiness = usePublishReadiness(recordId);
     const { publishDraft } = useDraftActions();
+    const [title] = useState(draft?.title);
     const [isSealing, setIsSealing] = useState(false);
     const [publishError, setPublishError] = useState(null);
     const [link, setLink] = useState(null);
@@ -54,7 +55,7 @@ export function PublishScreen({ navigation, route }) {
         setIsSealing(true);
         try {
             const { verdict, sealHash, url, expiresAt } = await publishDraft(recordId, { password, permanent });
-            setLink({ verdict, sealHash, url, expiresAt, hasPassword, title: draft.title });
+            setLink({ verdict, sealHash, url, expiresAt, hasPassword, title });
         } catch (error) {
             setPublishError(error);
             setIsSealing(false);
@@ -66,7 +67,9 @@ export function PublishScreen({ navigation, route }) {
         return <SealingProgress />;
     }
 
-    if (publishError?.code === 'already-published' || draftError?.code === 'record-published') {
+    // After a lost reply the draft may turn out to be published, and sealing again is what returns its link.
+    const isAwaitingLink = draft === null && publishError?.code === 'publish-unconfirmed';
+    if (publishError?.code === 'already-published' || (draftError?.code === 'record-published' && !isAwaitingLink)) {
         const viewRecord = () => replaceEditor(navigation, { name: 'RecordDetail', params: { recordId } });
         return (
             <Sheet {...sheetProps} footer={<Button label="View record" onPress={viewRecord} />}>
@@ -78,16 +81,15 @@ export function PublishScreen({ navigation, route }) {
         );
     }
 
-    const blocker = draft ? readiness.blocker : draftError;
-    const canSeal = draft !== null && !blocker;
+    const blocker = isAwaitingLink ? null : (draftError ?? readiness.blocker);
     const footer = (
         <>
             {publishError && <Notice tone="error" message={publishError.message} />}
             {blocker && blocker.code !== publishError?.code && <Notice tone="warning" message={blocker.message} />}
             <Button
                 label="Seal record"
-                leading={canSeal && <Mark size={22} discColor="onBrand" letterColor="brand" />}
-                isDisabled={!canSeal}
+                leading={!blocker && <Mark size={22} discColor="onBrand" letterColor="brand" />}
+                isDisabled={Boolean(blocker)}
                 onPress={handleSubmit(sealRecord)}
             />
         </>
@@ -97,7 +99,7 @@ export function PublishScreen({ navigation, route }) {
             <Text color="secondaryText">
                 Once sealed, nothing in this record can be edited. You can delete it at any time.
             </Text>
-            <LabelSummary {...readiness} />
+            {draft && <LabelSummary {...readiness} />}
             {tier === 'pro' ? <ProLinkOptions control={control} /> : <FreeLinkTerms />}
         </Sheet>
     );

@@ -6,7 +6,6 @@ import Slider from '@react-native-community/slider';
 import { formatDuration, KIND_NAMES } from '@waxmark/core';
 import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../Icon.jsx';
@@ -24,8 +23,6 @@ export function VoicePlayer({ item, onError }) {
     const styles = useStyles();
     const player = useAudioPlayer(item.source, { updateInterval: STATUS_INTERVAL_MS });
     const status = useAudioPlayerStatus(player);
-    // The slider's value is frozen during a drag, or each status update would move the thumb.
-    const [dragStartSec, setDragStartSec] = useState(null);
     // A streamed WebM file has no duration in its header.
     const durationSec = status.duration || item.durationSec || 0;
 
@@ -43,9 +40,8 @@ export function VoicePlayer({ item, onError }) {
         player.play();
     }
 
-    async function seekTo(positionSec) {
-        await player.seekTo(Math.min(Math.max(positionSec, 0), durationSec), 0, 0);
-        setDragStartSec(null);
+    function seekTo(positionSec) {
+        player.seekTo(Math.min(Math.max(positionSec, 0), durationSec), 0, 0);
     }
 
     return (
@@ -56,14 +52,13 @@ export function VoicePlayer({ item, onError }) {
             </View>
             <Slider
                 accessibilityLabel="Playback position"
-                value={dragStartSec ?? status.currentTime}
+                value={status.currentTime}
                 maximumValue={durationSec}
                 tapToSeek
                 minimumTrackTintColor={colors.brand}
                 maximumTrackTintColor={colors.outline}
                 thumbTintColor={colors.brand}
                 style={styles.slider}
-                onSlidingStart={() => setDragStartSec(status.currentTime)}
                 onSlidingComplete={seekTo}
             />
             <View style={styles.times}>

@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+
+jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+
+async function openSheet({ tier, isReduceMotionEnabled = false } = {}) {
+    const phone = await openEditor({ tier, items: [{ isLive: true }, {}, { text: 'Keys left with the agent.' }] });
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isReduceMotionEnabled);
+    notificationAsync.mockClear();
+    await pressButton('Publish');
+    return phone;
+}
+
+/** Replaces the handling of the requests whose URL ends in `suffix` with `interceptor(forwardRequest)`. */
+function interceptCall(phone, suffix, interceptor) {
+    phone.network.setInterceptor((request, forward) =>
+        request.url.endsWith(suffix) ? interceptor(() => forward(request)) : forward(request),
+    );
+}
+
+async function switchOn(label) {
+    fireEvent(screen.getByLabelText(label), 'valueChange', true);
+    await advanceTime();
+}
+
+describe('the Publish sheet', () => {
+    it('counts the items under each label', async () => {
+        await openSheet();
+
+        expect(screen.getByLabelText('1 CAPTURED LIVE')).toBeOnTheScreen();
+        expect(screen.getByLabelText('2 Attached')).toBeOnTheScreen();
+    });
+
+    it.each([
+        { password: '', expected: 'The password needs at least 4 characters.' },
+        { password: 'x'.repeat(65), expected: 'The password can have up to 64 characters.' },
+    ])('publishes nothing, and says: $expected', async ({ password, expected }) => {
+        const phone = await openSheet({ tier: 'pro' });
+        await switchOn('Password');
+        await enterText('Link password', password);
+
+        await pressButton('Seal record');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(expected);
+        expect((await phone.fetchRecord()).status).toBe('draft');
+    });
+
+    it('says why it waits when the connection drops', async () => {
+        const phone = await openSheet();
+
+        await phone.setOnline(false);
+
+        expect(screen.getByRole('alert')).toHaveTextContent('Publishing needs a connection.');
+        expect(getButton('Seal record')).toBeDisabled();
+    });
+
+    it('refuses to seal a draft that another phone has changed', async () => {
+        const phone = await openSheet();
+        interceptCall(phone, '/publish', async (forwardRequest) => {
+            await phone.otherPhone.addItem(phone.recordId, { text: 'Added elsewhere' });
+            return forwardRequest();
+        });
+
+        await pressButton('Seal record');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/publish again/);
+        expect((await phone.fetchRecord()).status).toBe('draft');
+    });
+
+    it('leads to the record if an earlier try published it with other options', async () => {
+        const phone = await openSheet({ tier: 'pro' });
+        interceptCall(phone, '/publish', (forwardRequest) => forwardRequest().then(() => null));
+        await pressButton('Seal record');
+        phone.network.setInterceptor(null);
+        await switchOn('Permanent link');
+
+        await pressButton('Seal record');
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/already published/);
+        await pressButton('View record');
+        await advanceTime(1);
+        expect(screen.getByText(/^Link expires/)).toBeOnTheScreen();
+    });
+
+    it('ignores the back button while sealing, so that the link is not missed', async () => {
+        const phone = await openSheet();
+        interceptCall(phone, '/publish', (forwardRequest) =>
+            new Promise((resolve) => setTimeout(resolve, 3000)).then(forwardRequest),
+        );
+        await pressButton('Seal record');
+
+        await phone.pressHardwareBack();
+        await advanceTime(4);
+
+        expect(screen.getByText('SEALED')).toBeOnTheScreen();
+    });
+});
+
+describe('the moment of sealing', () => {
+    it('brings the stamp down, with one haptic on contact', async () => {
+        await openSheet();
+
+        await pressButton('Seal record');
+        expect(screen.getByTestId('seal-stamp')).toHaveStyle({ opacity: 0 });
+        await advanceTime(2);
+
+        expect(notificationAsync.mock.calls).toEqual([['success']]);
+    });
+
+    it('shows the stamp at rest when motion is reduced', async () => {
+        await openSheet({ isReduceMotionEnabled: true });
+
+        await pressButton('Seal record');
+
+        expect(screen.getByTestId('seal-stamp')).toHaveStyle({
+            opacity: 1,
+            transform: [{ scale: 1 }, { rotate: '0deg' }],
+        });
+    });
+
+    it('warns, and does not celebrate, if the link fails the app’s own check', async () => {
+        const phone = await openSheet();
+        interceptCall(phone, '/check', (forwardRequest) => {
+            phone.server.tamperWithItem(phone.recordId, 0);
+            return forwardRequest();
+        });
+
+        await pressButton('Seal record');
+        await advanceTime(2);
+
+        expect(screen.getByText('Don’t share this link')).toBeOnTheScreen();
+        expect(notificationAsync).not.toHaveBeenCalled();
+    });
+
+    it('does not say SEALED if the link could not be checked', async () => {
+        const phone = await openSheet();
+        interceptCall(phone, '/check', () => null);
+
+        await pressButton('Seal record');
+
+        expect(screen.getByText('Published, not yet checked')).toBeOnTheScreen();
+        expect(screen.queryByText(/sealed/i)).toBeNull();
+    });
+});

@@ -1,0 +1,12 @@
+import { createElement } from 'react';
+import { View } from 'react-native';
+
+import { FakeSharedObject, useNativeObject } from './shared-object.js';
+
+export function useVideoPlayer() {
+    return useNativeObject('videoPlayer', () => new FakeSharedObject());
+}
+
+export function VideoView() {
+    return createElement(View, { testID: 'video-view' });
+}
