@@ -1,5 +1,6 @@
 import { COLORS } from '@waxmark/core';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 
 export { SHAPE } from '@waxmark/core';
 
@@ -37,9 +38,21 @@ export const TEXT_VARIANTS = {
     mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 19 },
 };
 
-/** Returns `light` or `dark`. */
+/**
+ * Returns `light` or `dark`. This is what useColorScheme does on a phone. Its browser version subscribes again on every
+ * render, and so misses changes.
+ */
 export function useThemeName() {
-    return useColorScheme() === 'dark' ? 'dark' : 'light';
+    return useSyncExternalStore(subscribeToAppearance, getThemeName);
+}
+
+function subscribeToAppearance(onChange) {
+    const subscription = Appearance.addChangeListener(onChange);
+    return () => subscription.remove();
+}
+
+function getThemeName() {
+    return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
 export function useColors() {

@@ -1,12 +1,14 @@
-import { describeProblem } from '@waxmark/core';
+import { describeProblem, formatCount } from '@waxmark/core';
 
 import { Notice } from '../../ui/Notice.jsx';
 
+const MAX_LISTED_PROBLEM_COUNT = 4;
+
 /** Explains a `tampered` or `unverifiable` verdict. `check` is what useRecordCheck returns. */
 export function CheckNotice({ verdict, check }) {
-    const problemSentences = new Set(check.result?.problems.map(describeProblem));
+    const problemSentences = summarizeProblems(check.result?.problems ?? []);
     if (verdict === 'tampered') {
-        const sentences = [...problemSentences, 'This record no longer matches its seal.'];
+        const sentences = ['This record no longer matches its seal.', ...problemSentences];
         return <Notice tone="error" message={sentences.join(' ')} />;
     }
     if (verdict === 'unverifiable') {
@@ -22,4 +24,12 @@ export function CheckNotice({ verdict, check }) {
         );
     }
     return null;
+}
+
+function summarizeProblems(problems) {
+    const sentences = [...new Set(problems.map(describeProblem))];
+    const unlistedCount = sentences.length - MAX_LISTED_PROBLEM_COUNT;
+    return unlistedCount > 0
+        ? [...sentences.slice(0, MAX_LISTED_PROBLEM_COUNT), `And ${formatCount(unlistedCount, 'more problem')}.`]
+        : sentences;
 }

@@ -16,11 +16,19 @@ const EXPORTS = [
     { format: 'zip', icon: faFileZipper, title: 'Evidence ZIP', hint: 'Originals and proof' },
 ];
 
-export function ExportButtons({ recordId, isDisabled }) {
+/** An export checks the record again. `onSealBroken` is called if that check finds a change. */
+export function ExportButtons({ recordId, isDisabled, onSealBroken }) {
     const styles = useStyles();
     const { shareExport } = useRecordActions();
     const sharing = useAction((format) => shareExport(recordId, format));
     const pendingFormat = sharing.isPending ? sharing.variables : null;
+
+    function handleError(error) {
+        if (error.code === 'not-sealed') {
+            onSealBroken();
+        }
+    }
+
     return (
         <>
             <View style={styles.buttons}>
@@ -31,7 +39,7 @@ export function ExportButtons({ recordId, isDisabled }) {
                         aria-busy={format === pendingFormat}
                         disabled={isDisabled || sharing.isPending}
                         style={[styles.button, isDisabled && styles.disabled]}
-                        onPress={() => sharing.mutate(format)}
+                        onPress={() => sharing.mutate(format, { onError: handleError })}
                     >
                         {format === pendingFormat ? <Spinner /> : <Icon icon={icon} size={20} color="brand" />}
                         <View style={styles.labels}>

@@ -2,24 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatUtcDateTime } from '@waxmark/core';
 import { StyleSheet, View } from 'react-native';
 
-import { useReceipts, useRecordCheck } from '../../state/index.js';
+import { useReceipts, useRecordCheck, useSession } from '../../state/index.js';
 import { Card } from '../../ui/Card.jsx';
+import { ItemRow } from '../../ui/items/ItemRow.jsx';
 import { LinkCard } from '../../ui/LinkCard.jsx';
 import { ScreenList } from '../../ui/ScreenList.jsx';
 import { Section } from '../../ui/Section.jsx';
 import { SkeletonRows } from '../../ui/SkeletonRows.jsx';
 import { Text } from '../../ui/Text.jsx';
-import { CheckedItem } from './CheckedItem.jsx';
 import { CheckNotice } from './CheckNotice.jsx';
 import { ExpiredLinkCard } from './ExpiredLinkCard.jsx';
 import { ExportButtons } from './ExportButtons.jsx';
 import { ReceiptsSummary } from './ReceiptsSummary.jsx';
+import { WithheldItem } from './WithheldItem.jsx';
 
 const MAX_SKELETON_ROW_COUNT = 3;
 
 /** A published or expired `record` with a fresh check of it. Items come only from that check. */
 export function RecordContents({ record, onRefresh }) {
     const navigation = useNavigation();
+    const { tier } = useSession();
     const check = useRecordCheck(record.id);
     const opens = useReceipts(record.id, { passwordOk: true });
     const { result, isChecking } = check;
@@ -31,7 +33,18 @@ export function RecordContents({ record, onRefresh }) {
 
     function openItem(item) {
         const intactItems = items.filter(({ problem }) => problem === null);
-        navigation.navigate('Item', { items: intactItems, index: intactItems.indexOf(item) });
+        navigation.navigate('Item', {
+            items: intactItems,
+            index: intactItems.indexOf(item),
+            sealedItemCount: items.length,
+        });
+    }
+
+    function renderItem({ item }) {
+        if (item.problem) {
+            return <WithheldItem problem={{ code: item.problem, position: item.position }} />;
+        }
+        return <ItemRow item={item} index={item.position} onPress={() => openItem(item)} />;
     }
 
     const header = (
@@ -50,7 +63,9 @@ export function RecordContents({ record, onRefresh }) {
                 <LinkCard {...record} title={title} verdict={verdict} sealHash={sealHash} />
             )}
             <CheckNotice verdict={verdict} check={check} />
-            {(isChecking || verdict === 'sealed') && <ExportButtons recordId={record.id} isDisabled={isChecking} />}
+            {(isChecking || verdict === 'sealed') && (
+                <ExportButtons recordId={record.id} isDisabled={isChecking} onSealBroken={check.recheck} />
+            )}
             <ReceiptsSummary recordId={record.id} opens={opens} />
             <Section title={formatCount(result?.sealed ? items.length : record.itemCount, 'item')} />
         </View>
@@ -60,10 +75,10 @@ export function RecordContents({ record, onRefresh }) {
         <ScreenList
             data={items}
             keyExtractor={(item) => String(item.position)}
-            renderItem={({ item }) => <CheckedItem item={item} onPress={() => openItem(item)} />}
+            renderItem={renderItem}
             ListHeaderComponent={header}
             ListEmptyComponent={<UncheckedItems verdict={verdict} itemCount={record.itemCount} />}
-            onRefresh={() => Promise.all([onRefresh(), check.recheck(), opens.refresh()])}
+            onRefresh={() => Promise.all([onRefresh(), check.recheck(), tier === 'pro' && opens.refresh()])}
         />
     );
 }

@@ -1,5 +1,4 @@
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import { faWifi } from '@fortawesome/free-solid-svg-icons/faWifi';
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +38,7 @@ export function RecordsScreen({ navigation }) {
                 Records
             </Text>
             <SearchField value={searchText} hasRecords={hasRecords} onChangeText={setSearchText} />
-            {!isOnline && <Notice tone="warning" icon={faWifi} message={OFFLINE_MESSAGE} />}
+            {!isOnline && <Notice tone="warning" message={OFFLINE_MESSAGE} />}
         </View>
     );
     // Errors are in the fixed footer, so that one from loading a later page is visible at the end of the list.
