@@ -9,7 +9,7 @@ const SAMPLES = {
     voice: { extension: 'm4a', buildContent: buildM4a },
 };
 
-/** Returns the `device` that App takes, in memory and on `network`, with further members that control it. */
+/** Returns the stateful members of App's `device`, in memory and on `network`, with members that control them. */
 export function createFakeDevice(network) {
     const documentFiles = new Map();
     const cacheFiles = new Map();
@@ -101,14 +101,6 @@ export function createFakeDevice(network) {
                 return () => connectivityListeners.delete(listener);
             },
         },
-        sharing: {
-            shareLink: jest.fn(async () => {}),
-            copyText: jest.fn(async () => {}),
-            shareDownload: jest.fn(async () => {}),
-            deleteDownloads: jest.fn(async () => {}),
-        },
-        openSettings: jest.fn(async () => {}),
-        crashReports: { reportError: jest.fn(), reportFailedCall: jest.fn() },
         videoRecorder: {
             cameraProps: {},
             recordVideo: (camera, { maxDurationSec }) => camera.recordAsync({ maxDuration: maxDurationSec }),

@@ -20,3 +20,17 @@ export function createFakeBilling() {
         getStatus: jest.fn(async () => subscription),
     };
 }
+
+/** Returns the members of `device` that only record their calls. */
+export function createDeviceSpies() {
+    return {
+        sharing: {
+            shareLink: jest.fn(async () => {}),
+            copyText: jest.fn(async () => {}),
+            shareDownload: jest.fn(async () => {}),
+            deleteDownloads: jest.fn(async () => {}),
+        },
+        openSettings: jest.fn(async () => {}),
+        crashReports: { reportError: jest.fn(), reportFailedCall: jest.fn() },
+    };
+}

@@ -9,7 +9,7 @@ import { buildSessionReply } from '../memory-server/replies.js';
 import { createFakeDevice } from './fake-device.js';
 import { createFakeKeyValueStore } from './fake-key-value-store.js';
 import { createFakeNetwork } from './fake-network.js';
-import { createFakeBilling, createFakeGoogle } from './fake-services.js';
+import { createDeviceSpies, createFakeBilling, createFakeGoogle } from './fake-services.js';
 import { createOtherPhone } from './other-phone.js';
 
 function SignedInOnly({ children }) {
@@ -23,7 +23,7 @@ function SignedInOnly({ children }) {
 export async function createTestPhone({ tier = 'free', isSignedIn = true } = {}) {
     const server = createMemoryServer();
     const network = createFakeNetwork(server);
-    const device = createFakeDevice(network);
+    const device = { ...createFakeDevice(network), ...createDeviceSpies() };
     const keyValueStore = createFakeKeyValueStore(device);
     axios.defaults.adapter = network.sendAxiosRequest;
     Object.assign(AsyncStorage, keyValueStore);

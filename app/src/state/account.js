@@ -27,8 +27,13 @@ export async function connectAccount({ context, localAccount, token, onUserChang
 
     function setUser(user) {
         if (!signal.aborted) {
+            const hasTierChanged = user.tier !== getTier();
             userStore.setState(user, true);
             onUserChange(user);
+            if (hasTierChanged) {
+                // A change of tier moves the expiry of published links.
+                queryClient.invalidateQueries({ queryKey: [accountId] });
+            }
         }
     }
 

@@ -38,8 +38,8 @@ export function createDraftSync({ api, draftStore, device, recordsCache }) {
         return draftStore
             .listDrafts()
             .filter(isDraftEditable)
-            .flatMap((draft) => draftStore.listItems(draft.id))
-            .filter((item) => hasUnsentChanges(item) && isIncluded(item))
+            .flatMap((draft) => draftStore.listItems(draft.id).filter(hasUnsentChanges))
+            .filter(isIncluded)
             .map((item) => ({ key: item.id, run: () => runCall(item.recordId, () => itemSync.sendItem(item)) }));
     }
 

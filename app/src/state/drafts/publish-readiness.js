@@ -12,7 +12,6 @@ export function selectPublishReadiness(state, { recordId, tier, isOnline }) {
             .map((item, position) => ({ itemId: item.id, position, message: getDowngradeMessage(item) }))
             .filter(({ message }) => message !== null),
         itemCount: items.length,
-        doneCount: items.filter(isItemDone).length,
         liveCount: items.filter((item) => getItemOrigin(item) === 'live').length,
     };
 }

@@ -1,5 +1,5 @@
 import { buildItem, isDraftEditable } from './draft-model.js';
-import { ATTACHING_INTERRUPTED, RECORDING_INTERRUPTED } from './failures.js';
+import { ATTACHING_INTERRUPTED, FILE_MISSING, RECORDING_INTERRUPTED } from './failures.js';
 import { parseCaptureFileName } from './file-names.js';
 
 /** Reconciles the rows with the files after a launch. It must complete before anything else stores a file. */
@@ -39,6 +39,11 @@ export async function resumePreparation({ draftStore, itemFiles }) {
     const items = draftStore.listAllItems().filter((item) => item.stage === 'preparing' && !item.failure);
     for (const capture of items.filter((item) => item.ticketId)) {
         await itemFiles.prepareCapture(capture.id);
+        const item = draftStore.getItem(capture.id);
+        if (item?.fileName === null && item.failure?.code === 'unexpected') {
+            // The system emptied the cache before the file could be moved out of it.
+            draftStore.updateItem(item.id, { failure: FILE_MISSING });
+        }
     }
     for (const attachment of items.filter((item) => !item.ticketId)) {
         await itemFiles

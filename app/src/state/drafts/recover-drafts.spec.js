@@ -44,6 +44,19 @@ test('a kill at any step after a photo has left the cache keeps it, live', () =>
         },
     ));
 
+test('a photo that the system purged from the cache after a kill is shown as gone', async () => {
+    const { phone, app, recordId } = await launchWithDraft();
+    jest.spyOn(phone.device.files, 'adoptFile').mockReturnValueOnce(new Promise(() => {}));
+    app.takePhoto(recordId);
+    await flushPromises();
+    app.stop();
+    phone.device.cacheFiles.clear();
+
+    const [item] = (await launchAndSettle(phone)).listItems(recordId);
+
+    expect(item).toMatchObject({ canRetry: false, statusMessage: expect.stringContaining('no longer on the phone') });
+});
+
 test('a kill at any step of a recording keeps it live, or shows it as failed and removable', () =>
     checkKillAtEveryStep(
         async (app, recordId) => app.finishRecording(await app.startRecording(recordId, 'video'), { kind: 'video' }),

@@ -1,7 +1,8 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@waxmark/core';
 import { createTestPhone } from '@waxmark/test/app/test-phone.js';
 
-import { useDraftActions, useRecordActions, useRecords } from '../index.js';
+import { useBillingActions, useDraftActions, useRecordActions, useRecords } from '../index.js';
 
 let phone;
 
@@ -11,7 +12,12 @@ beforeEach(async () => {
 });
 
 async function renderRecords(searchText = '') {
-    const useList = (text) => ({ ...useRecords(text), ...useDraftActions(), ...useRecordActions() });
+    const useList = (text) => ({
+        ...useRecords(text),
+        ...useDraftActions(),
+        ...useRecordActions(),
+        ...useBillingActions(),
+    });
     const view = renderHook(useList, { wrapper: phone.Wrapper, initialProps: searchText });
     await waitFor(() => expect(view.result.current.isLoading).toBe(false));
     const getTitles = () => view.result.current.records.map((record) => record.title);
@@ -87,6 +93,18 @@ describe('offline after a restart', () => {
 
         await waitFor(() => expect(getTitles()).toEqual(['Parcel 2', 'Sofa', 'Parcel 1']));
     });
+});
+
+test('an upgrade shows an expired link as open again', async () => {
+    await publishRecords(['Sofa']);
+    phone.server.advanceClock(91 * DAY_MS);
+    const { result } = await renderRecords();
+    expect(result.current.records[0].status).toBe('expired');
+    phone.server.database.listRecords(phone.user)[0].expiresAt = new Date(Date.now() + 456 * DAY_MS);
+
+    await act(() => result.current.purchasePlan('monthly'));
+
+    await waitFor(() => expect(result.current.records[0].status).toBe('published'));
 });
 
 test('a deleted record leaves the list and its last copy', async () => {

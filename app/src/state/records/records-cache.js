@@ -1,9 +1,25 @@
 import { hashKey } from '@tanstack/react-query';
+import { z } from 'zod';
 
 const LAST_COPY_ROW = 'records';
 
 /** About 100 KB, which keeps the row far below Android's limit. */
 const LAST_COPY_RECORD_COUNT = 150;
+
+/** The copy is drawn before any refetch, so one that the list cannot draw would crash every launch. It reads as empty. */
+const lastCopySchema = z
+    .array(
+        z.looseObject({
+            id: z.string(),
+            title: z.string(),
+            status: z.enum(['draft', 'published', 'expired']),
+            itemCount: z.int(),
+            createdAt: z.iso.datetime(),
+            expiresAt: z.iso.datetime().nullable(),
+            thumbnailUrl: z.string().nullable(),
+        }),
+    )
+    .catch([]);
 
 /** Returns the records of all `pages` of an infinite query's `data`, which may be undefined. */
 export function flattenRecordPages(data) {
@@ -44,10 +60,10 @@ export async function openRecordsCache({ accountId, api, queryClient, storage, s
         await saveLastCopy();
     }
 
-    const lastCopy = await storage.readRow(LAST_COPY_ROW);
+    const lastCopy = lastCopySchema.parse(await storage.readRow(LAST_COPY_ROW));
     queryClient.setQueryDefaults(buildListKey(''), { gcTime: Infinity });
     queryClient.setQueryData(buildListKey(''), {
-        pages: [{ records: lastCopy ?? [], nextCursor: null, isLastCopy: true }],
+        pages: [{ records: lastCopy, nextCursor: null, isLastCopy: true }],
         pageParams: [null],
     });
     const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
