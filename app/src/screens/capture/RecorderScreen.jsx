@@ -49,14 +49,15 @@ function VoiceRecorder({ recordId }) {
     // Closing the screen stops and stores a running recording first.
     const closeScreen = () => navigation.goBack();
 
+    const idleHint = recording.canCapture ? 'Tap to start recording' : 'Can’t record right now';
     const doneButton = Boolean(recording.endMessage) && <Button label="Done" variant="text" onPress={closeScreen} />;
     const footer = (
-        <View style={[styles.footer, !recording.canCapture && styles.disabled]}>
+        <View style={styles.footer}>
             <Touchable
                 aria-label={isRecording ? 'Stop recording' : 'Start recording'}
                 aria-busy={isBusy}
                 disabled={isBusy || !recording.canCapture}
-                style={styles.recordButton}
+                style={[styles.recordButton, !recording.canCapture && styles.disabled]}
                 onPress={isRecording ? closeScreen : startRecording}
             >
                 {isBusy ? (
@@ -66,7 +67,7 @@ function VoiceRecorder({ recordId }) {
                 )}
             </Touchable>
             <Text variant="caption" color="secondaryText" isCentered>
-                {isRecording ? 'Stops by itself at the limit' : 'Tap to start recording'}
+                {isRecording ? 'Stops by itself at the limit' : idleHint}
             </Text>
         </View>
     );

@@ -73,6 +73,20 @@ describe.each([
         expect(getButton('Publish')).toBeEnabled();
     });
 
+    it('keeps what it has when the server ends the session meanwhile', async () => {
+        const phone = await openEditor({ tier: 'pro' });
+        await pressButton(buttonName);
+        phone.server.revokeSessions();
+        await pressButton('Start recording');
+        await advanceTime(12);
+
+        await pressButton('Stop recording');
+        await advanceTime(1);
+
+        expect(getButton('Sign in')).toBeOnTheScreen();
+        expect(phone.device.documentFiles.size).toBe(1);
+    });
+
     it('carries on when the connection drops', async () => {
         const phone = await startRecording(buttonName);
 

@@ -8,12 +8,14 @@ import { useDialogs } from '../../ui/DialogHost.jsx';
 import { Header } from '../../ui/Header.jsx';
 import { IconButton } from '../../ui/IconButton.jsx';
 import { Text } from '../../ui/Text.jsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.js';
 
 export function EditorHeader({ draft }) {
     const navigation = useNavigation();
     const { limits } = useSession();
     const { discardDraft } = useDraftActions();
     const { showAlert, showConfirmation } = useDialogs();
+    const hasLargeText = useHasLargeText();
     const itemCount = draft.itemIds.length;
 
     async function confirmDiscard() {
@@ -41,7 +43,7 @@ export function EditorHeader({ draft }) {
             <Text
                 variant="label"
                 color={itemCount >= limits.maxItems ? 'warning' : 'secondaryText'}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={1.7}
             >
                 {itemCount} of {limits.maxItems} items
             </Text>
@@ -54,7 +56,7 @@ export function EditorHeader({ draft }) {
             />
         </View>
     );
-    return <Header title="Draft" trailing={trailing} />;
+    return <Header title={hasLargeText ? undefined : 'Draft'} trailing={trailing} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,5 +9,13 @@ export function DraftItemScreen({ route }) {
     const [index, setIndex] = useState(route.params.index);
     const itemIds = draft?.itemIds ?? [];
     const item = useDraftItem(itemIds[index]);
-    return <ItemViewer item={item} index={index} itemCount={itemIds.length} onIndexChange={setIndex} />;
+    return (
+        <ItemViewer
+            title={`Item ${index + 1} of ${itemIds.length}`}
+            item={item}
+            index={index}
+            itemCount={itemIds.length}
+            onIndexChange={setIndex}
+        />
+    );
 }

@@ -20,16 +20,10 @@ export function ItemDetails({ item }) {
     const { height } = useWindowDimensions();
     const [isExpanded, setIsExpanded] = useState(false);
     return (
-        <ScrollView alwaysBounceVertical={false} style={{ maxHeight: height * MAX_WINDOW_FRACTION }}>
+        <ScrollView alwaysBounceVertical={false} style={[styles.panel, { maxHeight: height * MAX_WINDOW_FRACTION }]}>
             <View style={styles.summary}>
-                <View style={styles.origin}>
+                <View>
                     <OriginLabel origin={item.origin} />
-                    {item.origin === 'live' && <Text variant="mono">{describeCaptureTime(item)}</Text>}
-                    {item.origin === 'attached' && (
-                        <Text variant="caption" color="secondaryText">
-                            No time is claimed
-                        </Text>
-                    )}
                 </View>
                 <Touchable aria-expanded={isExpanded} style={styles.toggle} onPress={() => setIsExpanded(!isExpanded)}>
                     <Text variant="label" color="brand">
@@ -38,6 +32,12 @@ export function ItemDetails({ item }) {
                     <Icon icon={isExpanded ? faChevronDown : faChevronUp} size={12} color="brand" />
                 </Touchable>
             </View>
+            {item.origin === 'live' && <Text variant="mono">{describeCaptureTime(item)}</Text>}
+            {item.origin === 'attached' && (
+                <Text variant="caption" color="secondaryText">
+                    No time is claimed
+                </Text>
+            )}
             {Boolean(item.downgradeMessage) && (
                 <Notice tone="warning" message={item.downgradeMessage} style={styles.section} />
             )}
@@ -81,8 +81,14 @@ function listFacts(item) {
 }
 
 const styles = StyleSheet.create({
-    summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    origin: { flex: 1, gap: 4 },
+    panel: { marginTop: -8 },
+    summary: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: 8,
+    },
     toggle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     section: { gap: 10, marginTop: 12 },
 });

@@ -8,8 +8,8 @@ import { ItemContent } from '../../ui/items/ItemContent.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { ItemDetails } from './ItemDetails.jsx';
 
-/** Shows `item`, which is at `index` among `itemCount` items, at full size. */
-export function ItemViewer({ item, index, itemCount, onIndexChange }) {
+/** Shows `item` at full size. It is at `index` among the `itemCount` items that can be paged through. */
+export function ItemViewer({ title, item, index, itemCount, onIndexChange }) {
     const pager = itemCount > 1 && (
         <View style={styles.pager}>
             <IconButton
@@ -30,7 +30,7 @@ export function ItemViewer({ item, index, itemCount, onIndexChange }) {
     );
     return (
         <Screen
-            header={<Header title={`Item ${index + 1} of ${itemCount}`} isModal trailing={pager} />}
+            header={<Header title={title} isModal trailing={pager} />}
             footer={item && <ItemDetails item={item} />}
             hasFooterPanel
             isScrollable={false}

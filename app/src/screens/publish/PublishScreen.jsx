@@ -83,19 +83,17 @@ export function PublishScreen({ navigation, route }) {
 
     const blocker = isAwaitingLink ? null : (draftError ?? readiness.blocker);
     const footer = (
-        <>
-            {publishError && <Notice tone="error" message={publishError.message} />}
-            {blocker && blocker.code !== publishError?.code && <Notice tone="warning" message={blocker.message} />}
-            <Button
-                label="Seal record"
-                leading={!blocker && <Mark size={22} discColor="onBrand" letterColor="brand" />}
-                isDisabled={Boolean(blocker)}
-                onPress={handleSubmit(sealRecord)}
-            />
-        </>
+        <Button
+            label="Seal record"
+            leading={!blocker && <Mark size={22} discColor="onBrand" letterColor="brand" />}
+            isDisabled={Boolean(blocker)}
+            onPress={handleSubmit(sealRecord)}
+        />
     );
     return (
         <Sheet {...sheetProps} footer={footer}>
+            {publishError && <Notice tone="error" message={publishError.message} />}
+            {blocker && blocker.code !== publishError?.code && <Notice tone="warning" message={blocker.message} />}
             <Text color="secondaryText">
                 Once sealed, nothing in this record can be edited. You can delete it at any time.
             </Text>

@@ -1,7 +1,7 @@
 import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDraftActions } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
@@ -12,6 +12,9 @@ import { Screen } from '../../ui/Screen.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { useAction } from '../../ui/use-action.js';
 import { SealStamp } from './SealStamp.jsx';
+
+// Below this height the confirmation shrinks, so that Share is visible without scrolling.
+const SHORT_WINDOW_HEIGHT = 700;
 
 const CHECK_FAILURES = {
     unverifiable: {
@@ -30,6 +33,7 @@ const CHECK_FAILURES = {
 export function PublishedScreen({ navigation, route }) {
     const { recordId, link } = route.params;
     const { createDraft } = useDraftActions();
+    const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
     const creation = useAction(async () => navigation.replace('Editor', { recordId: await createDraft() }));
 
     const footer = (
@@ -52,11 +56,11 @@ export function PublishedScreen({ navigation, route }) {
         <Screen footer={footer} contentStyle={styles.content}>
             {link.verdict === 'sealed' ? (
                 <View style={styles.confirmation}>
-                    <SealStamp />
+                    <SealStamp size={isShortWindow ? 52 : 112} />
                     <Text variant="title" role="heading" isCentered style={styles.heading}>
                         Your record is sealed
                     </Text>
-                    <Text color="secondaryText" numberOfLines={2} isCentered>
+                    <Text color="secondaryText" numberOfLines={isShortWindow ? 1 : 3} isCentered>
                         {link.title}
                     </Text>
                 </View>
@@ -73,7 +77,7 @@ export function PublishedScreen({ navigation, route }) {
 const styles = StyleSheet.create({
     content: { gap: 0, paddingBottom: 4 },
     confirmation: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 14 },
-    heading: { marginTop: 16 },
+    heading: { marginTop: 12 },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
     button: { flexGrow: 1 },
 });

@@ -5,7 +5,6 @@ import { AccessibilityInfo, Animated, Easing, View } from 'react-native';
 import { Mark } from '../../ui/Mark.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
 
-const SIZE = 96;
 const DELAY_MS = 200;
 const PRESS_DURATION_MS = 300;
 const RELEASE_DURATION_MS = 550;
@@ -16,7 +15,7 @@ const PRESSED = 1;
 const AT_REST = 2;
 
 /** Presses the mark onto the page once, with a haptic on contact. With reduced motion, only the haptic remains. */
-export function SealStamp() {
+export function SealStamp({ size }) {
     const styles = useStyles();
     const [keyframe] = useState(() => new Animated.Value(RAISED));
 
@@ -32,10 +31,10 @@ export function SealStamp() {
         transform: [{ scale: interpolate([1.9, 0.92, 1]) }, { rotate: interpolate(['-16deg', '0deg', '0deg']) }],
     };
     return (
-        <View style={styles.container}>
+        <View>
             <Animated.View style={[styles.ripple, rippleStyle]} />
             <Animated.View testID="seal-stamp" style={markStyle}>
-                <Mark size={SIZE} />
+                <Mark size={size} />
             </Animated.View>
         </View>
     );
@@ -59,6 +58,5 @@ async function playStampAnimation(keyframe) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    container: { width: SIZE, height: SIZE },
-    ripple: { position: 'absolute', inset: 0, borderRadius: SIZE / 2, backgroundColor: colors.brand },
+    ripple: { position: 'absolute', inset: 0, borderRadius: 999, backgroundColor: colors.brand },
 }));

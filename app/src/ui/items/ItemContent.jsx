@@ -1,4 +1,3 @@
-import { describeProblem } from '@waxmark/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -19,10 +18,6 @@ const MEDIA_VIEWS = {
 /** Fills its parent with the item's photo, player or text. */
 export function ItemContent({ item }) {
     const [hasFailed, setHasFailed] = useState(false);
-    if (item.problem) {
-        const message = describeProblem({ code: item.problem, position: item.position });
-        return <MediaError title="Not shown" message={message} />;
-    }
     if (item.kind === 'note') {
         return (
             <ScrollView contentContainerStyle={styles.note}>

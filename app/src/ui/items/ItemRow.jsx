@@ -4,6 +4,7 @@ import { Card } from '../Card.jsx';
 import { Text } from '../Text.jsx';
 import { createThemedStyles } from '../theme.js';
 import { Touchable } from '../Touchable.jsx';
+import { useHasLargeText } from '../use-has-large-text.js';
 import { describeCaptureTime, describeKind, describeOrigin, getNoteExcerpt } from './item-text.js';
 import { ItemThumbnail } from './ItemThumbnail.jsx';
 import { OriginLabel } from './OriginLabel.jsx';
@@ -14,6 +15,7 @@ import { OriginLabel } from './OriginLabel.jsx';
  */
 export function ItemRow({ item, index, status, trailing, footer, style, onPress, children }) {
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     const kindText = describeKind(item);
     const captureTime = describeCaptureTime(item);
     const excerpt = getNoteExcerpt(item);
@@ -34,7 +36,7 @@ export function ItemRow({ item, index, status, trailing, footer, style, onPress,
                             </Text>
                         </View>
                     </View>
-                    <View style={styles.summary}>
+                    <View style={[styles.summary, hasLargeText && styles.stackedSummary]}>
                         <OriginLabel origin={item.origin} />
                         {Boolean(captureTime) && <Text variant="mono">{captureTime.replace(' UTC', '\u00A0UTC')}</Text>}
                         {Boolean(excerpt) && (
@@ -57,9 +59,18 @@ export function ItemRow({ item, index, status, trailing, footer, style, onPress,
 
 const useStyles = createThemedStyles((colors) => ({
     row: { flexDirection: 'row', alignItems: 'center' },
-    button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10, paddingLeft: 10 },
+    button: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        gap: 12,
+        paddingVertical: 10,
+        paddingLeft: 10,
+    },
     fullWidthButton: { paddingRight: 10 },
-    summary: { flex: 1, gap: 3 },
+    summary: { flexGrow: 1, flexBasis: 0, gap: 3 },
+    stackedSummary: { flexBasis: '100%' },
     number: {
         position: 'absolute',
         top: -1,

@@ -6,12 +6,13 @@ import Slider from '@react-native-community/slider';
 import { formatDuration, KIND_NAMES } from '@waxmark/core';
 import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon } from '../Icon.jsx';
 import { IconButton } from '../IconButton.jsx';
 import { Text } from '../Text.jsx';
 import { createThemedStyles, SHAPE, useColors } from '../theme.js';
+import { useHasLargeText } from '../use-has-large-text.js';
 import { PLAYBACK_AUDIO_MODE } from './audio-modes.js';
 import { KIND_ICONS } from './kind-icons.js';
 
@@ -21,6 +22,7 @@ const STATUS_INTERVAL_MS = 200;
 export function VoicePlayer({ item, onError }) {
     const colors = useColors();
     const styles = useStyles();
+    const hasLargeText = useHasLargeText();
     const player = useAudioPlayer(item.source, { updateInterval: STATUS_INTERVAL_MS });
     const status = useAudioPlayerStatus(player);
     // A streamed WebM file has no duration in its header.
@@ -45,11 +47,13 @@ export function VoicePlayer({ item, onError }) {
     }
 
     return (
-        <View style={styles.container}>
-            <View style={styles.artwork}>
-                <Icon icon={KIND_ICONS.voice} size={44} color="brand" style={styles.artworkIcon} />
-                <Text variant="title">{KIND_NAMES.voice}</Text>
-            </View>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
+            {!hasLargeText && (
+                <View style={styles.artwork}>
+                    <Icon icon={KIND_ICONS.voice} size={44} color="brand" style={styles.artworkIcon} />
+                    <Text variant="title">{KIND_NAMES.voice}</Text>
+                </View>
+            )}
             <Slider
                 accessibilityLabel="Playback position"
                 value={status.currentTime}
@@ -89,13 +93,13 @@ export function VoicePlayer({ item, onError }) {
                     onPress={() => seekTo(status.currentTime + SKIP_SEC)}
                 />
             </View>
-        </View>
+        </ScrollView>
     );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-    container: { flex: 1, padding: SHAPE.screenPadding, paddingTop: 0 },
-    artwork: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 16, overflow: 'hidden' },
+    container: { flexGrow: 1, justifyContent: 'center', padding: SHAPE.screenPadding, paddingTop: 0 },
+    artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
     artworkIcon: { padding: 42, borderRadius: 64, backgroundColor: colors.brandTint },
     slider: { flexGrow: 0, flexBasis: SHAPE.touchTarget, height: SHAPE.touchTarget },
     times: { flexDirection: 'row', justifyContent: 'space-between' },
