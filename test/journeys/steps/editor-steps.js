@@ -72,9 +72,9 @@ export async function createPhotoFile(options) {
     return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await createPhoto(options) };
 }
 
-/** Returns a file of about 3 MB for attachFiles. Its pixels are random, so re-encoding does not shrink it. */
-export async function createLargePhotoFile() {
-    const raw = { width: 1000, height: 1000, channels: 3 };
+/** Returns a PNG of 3 bytes a pixel for attachFiles. Its pixels are random, so re-encoding does not shrink it. */
+export async function createLargePhotoFile({ sideLength = 1000 } = {}) {
+    const raw = { width: sideLength, height: sideLength, channels: 3 };
     const buffer = await sharp(randomBytes(raw.width * raw.height * raw.channels), { raw })
         .png()
         .toBuffer();
@@ -110,7 +110,7 @@ export async function sealRecord(page, { password, permanent } = {}) {
     }
     await getButton(page, 'Seal record').click();
     await getHeading(page, 'Your record is sealed').waitFor();
-    return readText(page.getByText(/\/v\/\w{22}$/));
+    return readText(page.getByLabel(/\/v\/\w{22}$/));
 }
 
 /** Publishes from the Editor once its uploads have finished, and returns the link. */
@@ -119,8 +119,8 @@ export async function publishRecord(page, options) {
     return sealRecord(page, options);
 }
 
-/** Returns the only draft of `user`, with its items, as the server has it. */
-export async function fetchDraft(user) {
-    const { records } = await user.requestOk('GET', '/records?status=draft');
+/** Returns the newest record of `user`, with its items, as the server has it. */
+export async function fetchRecord(user) {
+    const { records } = await user.requestOk('GET', '/records');
     return user.requestOk('GET', `/records/${records[0].id}`);
 }

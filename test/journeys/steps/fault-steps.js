@@ -30,11 +30,10 @@ export async function limitUploadSpeed(page, bytesPerSecond) {
     return () => setThroughput(-1);
 }
 
-/** Refuses the camera and the microphone, which Chromium's test flags always grant. Returns the function that undoes it. */
+/** Refuses the camera and the microphone, which Chromium's test flags always grant. */
 export async function denyMediaAccess(page) {
     await page.evaluate(() => {
         navigator.mediaDevices.getUserMedia = () =>
             Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
     });
-    return () => page.evaluate(() => delete navigator.mediaDevices.getUserMedia);
 }

@@ -1,0 +1,86 @@
+import { describe, expect, it } from 'vitest';
+
+import { readMediaFixture } from '../support/media-fixtures.js';
+import { getItemCard, waitForVerdict } from '../viewer/viewer-steps.js';
+import { getButton, readText } from './steps/account-steps.js';
+import {
+    attachFiles,
+    fetchRecord,
+    getItemRow,
+    publishRecord,
+    readItemNames,
+    recordVideo,
+    recordVoice,
+} from './steps/editor-steps.js';
+import { useEditor } from './steps/use-editor.js';
+
+describe('voice and video', () => {
+    const { openDraft, openViewer } = useEditor();
+
+    // Runs in real time, so that the server measures the length of a real recording.
+    it('acceptance check 5: Free voice limit', async () => {
+        const { page, user } = await openDraft();
+        await getButton(page, 'Voice').click();
+        expect(await readText(page.getByRole('timer'))).toBe('1:00left of 1:00');
+
+        await getButton(page, 'Start recording').click();
+
+        await page.getByText('Stopped at your plan’s limit of 60 seconds.').waitFor({ timeout: 120_000 });
+        await getButton(page, 'Done').click();
+        await getItemRow(page, 1, 'CAPTURED LIVE.*Uploaded').waitFor();
+        const [voiceNote] = (await fetchRecord(user)).items;
+        // Chromium's synthetic microphone drops audio on a busy machine, so the file can be a little short.
+        expect(voiceNote.durationSec).toBeGreaterThanOrEqual(50);
+        expect(voiceNote.durationSec).toBeLessThanOrEqual(62);
+    });
+
+    it('acceptance check 6: Free video blocked', async () => {
+        const { page } = await openDraft();
+
+        await getButton(page, 'Video').click();
+
+        await expect.poll(() => page.getByRole('heading').allTextContents()).toContain('Waxmark Pro');
+    });
+
+    it('leads a Free user to the Paywall for a library video, and does not attach it', async () => {
+        const { page } = await openDraft();
+
+        await attachFiles(page, [{ name: 'clip.mp4', mimeType: 'video/mp4', buffer: readMediaFixture('video.mp4') }]);
+
+        await expect.poll(() => page.getByRole('heading').allTextContents()).toContain('Waxmark Pro');
+        await getButton(page, 'Close').click();
+        await page.getByText('0 of 20 items').waitFor();
+        expect(await readItemNames(page)).toEqual([]);
+    });
+
+    it('plays a voice note in the Editor, and seeks in it', async () => {
+        const { page } = await openDraft();
+        await recordVoice(page);
+        await getItemRow(page, 1, 'Voice note 0:\\d\\d, CAPTURED LIVE').click();
+        const readPosition = () => readText(page.getByRole('timer'));
+
+        await getButton(page, 'Play').click();
+        await expect.poll(readPosition).not.toBe('0:00');
+        await expect.poll(readPosition).toBe('0:00');
+
+        await page.getByRole('slider', { name: 'Playback position' }).click();
+        await expect.poll(readPosition).not.toBe('0:00');
+    });
+
+    it('records a live video that plays in the Editor and in the viewer', async () => {
+        const { page } = await openDraft({ tier: 'pro' });
+        const readPlayedSec = (videoPage) => videoPage.locator('video').evaluate((video) => video.currentTime);
+        await recordVideo(page);
+
+        await getItemRow(page, 1, 'Video 0:\\d\\d, CAPTURED LIVE').click();
+        await page.locator('video').press('Space');
+        await expect.poll(() => readPlayedSec(page)).toBeGreaterThan(0);
+        await getButton(page, 'Close').click();
+
+        const viewer = await openViewer(await publishRecord(page));
+        expect(await waitForVerdict(viewer)).toBe('SEALED');
+        expect(await readText(getItemCard(viewer, 1))).toContain('CAPTURED LIVE');
+        await viewer.locator('video:visible').press('Space');
+        await expect.poll(() => readPlayedSec(viewer)).toBeGreaterThan(0);
+    });
+});
