@@ -52,6 +52,7 @@ export default function buildAppConfig({ projectRoot }) {
             ['expo-image-picker', PERMISSION_TEXTS],
             // Its backup rules also keep files, drafts and the token out of Android's device-to-device transfer.
             ['expo-secure-store', { faceIDPermission: false }],
+            './plugins/with-async-storage-size.cjs',
             ...listFirebasePlugins(firebaseFiles),
         ],
         extra: { hasFirebase: { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) } },

@@ -10,7 +10,14 @@ import { findAndroidPermissionProblems, findIosPermissionProblems } from './chec
 import { APP_DIRECTORY, BUILD_ENVIRONMENT, PLATFORMS, REPOSITORY_DIRECTORY } from './phone-build.js';
 
 const AUTOLINKING_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/autolinking');
-const CONFIGURATION_FILES = ['package.json', 'app.config.js', 'react-native.config.js', 'firebase-files.js', 'assets'];
+const CONFIGURATION_FILES = [
+    'package.json',
+    'app.config.js',
+    'react-native.config.js',
+    'firebase-files.js',
+    'plugins',
+    'assets',
+];
 const CRASHLYTICS_PACKAGE = '@react-native-firebase/crashlytics';
 
 /** Generates the native projects under `directory`, so that app/ stays as it is, and returns their problems. */
@@ -26,9 +33,11 @@ export async function checkNativeProjects(directory, { hasFirebase }) {
     const manifest = await readProjectFile('android/app/src/main/AndroidManifest.xml');
     const infoPlist = await readProjectFile('ios/Waxmark/Info.plist');
     const buildGradle = await readProjectFile('android/app/build.gradle');
+    const gradleProperties = await readProjectFile('android/gradle.properties');
     const appDelegate = await readProjectFile('ios/Waxmark/AppDelegate.swift');
 
     const requirements = {
+        'Android has room for large drafts': gradleProperties.includes('AsyncStorage_db_size_in_MB='),
         'Android backup is off': manifest.includes('android:allowBackup="false"'),
         'Android device transfer is restricted': manifest.includes('@xml/secure_store_data_extraction_rules'),
         'Android accepts Google’s redirect': manifest.includes(`android:scheme="${BUILD_ENVIRONMENT.APPLICATION_ID}"`),

@@ -7,24 +7,34 @@ const PROBE_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** Online means that the server at `apiUrl` answers. By default NetInfo would ask Google. */
 export function createConnectivity(apiUrl) {
+    const stateSetters = new Set();
+
     NetInfo.configure({
         reachabilityUrl: `${apiUrl}/health`,
-        // An unhealthy server still answers, and its calls then report their own errors.
-        reachabilityTest: async () => true,
         reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
         useNativeReachability: false,
+        // Any status counts: an unhealthy server's calls report their own errors.
+        async reachabilityTest() {
+            // NetInfo still passes on Android's own verdict of "no internet", and does not retract it after a probe.
+            stateSetters.forEach((setOnline) => setOnline(true));
+            return true;
+        },
     });
 
     /** Calls `listener(isOnline)` with the current state and on each change. Returns a function that unsubscribes. */
     function subscribe(listener) {
         let wasOnline = null;
-        const removeNetInfoListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-            // Both are null while unknown, which must not hold up a capture.
-            const isOnline = isConnected !== false && isInternetReachable !== false;
+        function setOnline(isOnline) {
             if (isOnline !== wasOnline) {
                 wasOnline = isOnline;
                 listener(isOnline);
             }
+        }
+
+        stateSetters.add(setOnline);
+        const removeNetInfoListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+            // Both are null while unknown, which must not hold up a capture.
+            setOnline(isConnected !== false && isInternetReachable !== false);
         });
         // iOS sends no network events to an app in the background.
         const appStateSubscription = AppState.addEventListener('change', (appState) => {
@@ -33,6 +43,7 @@ export function createConnectivity(apiUrl) {
             }
         });
         return () => {
+            stateSetters.delete(setOnline);
             removeNetInfoListener();
             appStateSubscription.remove();
         };
