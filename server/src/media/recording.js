@@ -1,7 +1,10 @@
-import { EncodedPacketSink, FilePathSource, Input, MP4, QTFF, WEBM } from 'mediabunny';
+import { EncodedPacketSink, FilePathSource, Input, Logging, LogLevel, MP4, QTFF, WEBM } from 'mediabunny';
 
 // The largest size that an MP4 sample entry can hold. WebM has no bound of its own.
 const MAX_VIDEO_SIDE_PIXELS = 65_535;
+
+// Its warnings describe users' files, and would bypass the server's structured log.
+Logging.level = LogLevel.Silent;
 
 /** Identifies a voice recording or a video by its tracks, whatever the container's brand says. */
 export async function identifyRecording(filePath, expectedKind) {

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
 import { ApiError, NotFoundError } from '../http/api-error.js';
-import { findOwnedItem } from '../services/record-access.js';
+import { assertDraft, findOwnedItem } from '../services/record-access.js';
 import { StoreHealthService } from '../services/store-health.service.js';
 import { getUploadKeys } from '../storage/object-keys.js';
 import { STORE } from '../storage/store.token.js';
@@ -107,9 +107,7 @@ function isFinished(item) {
 }
 
 function assertWritable(item, record) {
-    if (record.status !== 'draft') {
-        throw new ApiError(409, 'record-published', 'This record is sealed, so it can’t be changed.');
-    }
+    assertDraft(record);
     if (isFinished(item)) {
         throw new ApiError(409, 'upload-finished', 'This upload has already finished.');
     }
