@@ -1,6 +1,6 @@
 // The worker-thread entry point of HashingPool.
 import { createHash } from 'node:crypto';
-import { workerData } from 'node:worker_threads';
+import { parentPort, threadId, workerData } from 'node:worker_threads';
 
 import { HASH_MISSING, HASH_UNREADABLE } from '@waxmark/core';
 
@@ -12,6 +12,7 @@ import { PassState } from './pass-state.js';
 const TIME_SLICE_MS = 25;
 
 const store = await createStore(workerData.storeSettings);
+parentPort.postMessage({ loadedThreadId: threadId });
 
 /** Claims and hashes objects of `keys` for one time slice. Returns `[{ index, result }]`. */
 export default async function hashClaimedObjects({ keys, stateArrays }) {

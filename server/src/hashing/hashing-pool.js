@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import os from 'node:os';
 
 import { Piscina } from 'piscina';
@@ -14,6 +15,7 @@ export class HashingPool {
     #threads;
     #maxPassCount;
     #passCount = 0;
+    #loadedThreadIds = new Set();
 
     /** `niceIncrement` lowers the threads' scheduling priority. */
     constructor({ storeSettings, logger, maxPassCount, niceIncrement }) {
@@ -31,6 +33,7 @@ export class HashingPool {
             atomics: 'disabled',
             recordTiming: false,
         });
+        this.#threads.on('message', ({ loadedThreadId }) => this.#loadedThreadIds.add(loadedThreadId));
         this.#threads.on('error', (error) => logger.error({ err: error }, 'hashing worker failed'));
     }
 
@@ -67,7 +70,12 @@ export class HashingPool {
         }
     }
 
+    /** Waits for threads that are still importing their modules: terminating one can abort the process on Node 20. */
     async stopThreads() {
+        const loadingThreads = this.#threads.threads.filter(({ threadId }) => !this.#loadedThreadIds.has(threadId));
+        // Piscina unreferences idle threads, so the process could otherwise exit during the wait.
+        loadingThreads.forEach((thread) => thread.ref());
+        await Promise.allSettled(loadingThreads.map((thread) => once(thread, 'message')));
         await this.#threads.destroy();
     }
 
