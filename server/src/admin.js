@@ -1,7 +1,7 @@
 // The entry point of `npm run admin`.
 import { Command } from 'commander';
 
-import { parseDayCount, parseEmail, parseSlug } from './admin/arguments.js';
+import { parseDayCount, parseEmail, parseRecordReference } from './admin/arguments.js';
 import { checkInstallation } from './admin/check-installation.js';
 import { createSigningKey, grantPro, revokePro, takeDownLink } from './admin/commands.js';
 import { runWithServices } from './admin/run-with-services.js';
@@ -33,12 +33,15 @@ program
     .description(
         'check every sealed record; list damaged records and unknown objects, and exit with 1 if there are any',
     )
-    .action(() => runWithServices(checkInstallation));
+    .action(async () => {
+        const isIntact = await runWithServices(checkInstallation);
+        process.exitCode = isIntact ? 0 : 1;
+    });
 
 program
     .command('take-down')
     .description('close a link and delete its record for good')
-    .argument('<link>', 'the link, or its last 22 characters', parseSlug)
-    .action((slug) => runWithServices((app) => takeDownLink(app, slug)));
+    .argument('<link>', 'the link, or the record’s id', parseRecordReference)
+    .action((reference) => runWithServices((app) => takeDownLink(app, reference)));
 
 await runEntryPoint(() => program.parseAsync());

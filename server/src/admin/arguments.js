@@ -2,6 +2,8 @@ import { parseLink, SLUG_PATTERN } from '@waxmark/core';
 import { emailSchema } from '@waxmark/core/inputs';
 import { InvalidArgumentError } from 'commander';
 
+import { idSchema } from '../http/validation.js';
+
 const MAX_DAY_COUNT = 36_500;
 
 export function parseEmail(text) {
@@ -20,10 +22,15 @@ export function parseDayCount(text) {
     return dayCount;
 }
 
-export function parseSlug(text) {
+/** Returns `{ id }` for a record's id, or `{ slug }` for its link or slug. */
+export function parseRecordReference(text) {
+    const { data: id } = idSchema.safeParse(text.trim());
+    if (id) {
+        return { id };
+    }
     const slug = parseLink(text)?.slug ?? text.trim();
     if (!SLUG_PATTERN.test(slug)) {
-        throw new InvalidArgumentError('Expected a record’s link, which ends in /v/ and 22 letters or digits.');
+        throw new InvalidArgumentError('Expected a record’s link, or its id as `check` prints it.');
     }
-    return slug;
+    return { slug };
 }

@@ -7,7 +7,10 @@ import { StoreAuditService } from '../services/store-audit.service.js';
 import { StoreHealthService } from '../services/store-health.service.js';
 import { StartupError } from '../startup-error.js';
 
-/** Prints each damaged record and unknown object. It names records by id, because a link gives access to its record. */
+/**
+ * Prints each damaged record and unknown object, and returns true if there is none. It names records by id, because a
+ * link gives access to its record.
+ */
 export async function checkInstallation(app) {
     if (!(await app.get(StoreHealthService).isHealthy())) {
         throw new StartupError(
@@ -38,7 +41,5 @@ export async function checkInstallation(app) {
 
     const findings = `${damagedCount} damaged, ${formatCount(unknownKeys.length, 'unknown object')}`;
     console.log(`Checked ${formatCount(records.length, 'record')}: ${findings}.`);
-    if (damagedCount > 0 || unknownKeys.length > 0) {
-        process.exitCode = 1;
-    }
+    return damagedCount === 0 && unknownKeys.length === 0;
 }

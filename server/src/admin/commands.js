@@ -40,11 +40,13 @@ export async function revokePro(app, email) {
     console.log(`${email} is Free.`);
 }
 
-export async function takeDownLink(app, slug) {
+export async function takeDownLink(app, recordReference) {
     const deletion = app.get(DeletionService);
-    const deletedCount = await app.get(DataSource).transaction((manager) => deletion.deleteRecords(manager, { slug }));
+    const deletedCount = await app
+        .get(DataSource)
+        .transaction((manager) => deletion.deleteRecords(manager, recordReference));
     if (deletedCount === 0) {
-        throw new StartupError('No record has this link. It may be deleted already.');
+        throw new StartupError('No record has this link or id. It may be deleted already.');
     }
     await app.get(JobRunnerService).runJob(PURGE_JOB);
     console.log('The link is closed, and its record is deleted.');

@@ -25,7 +25,7 @@ export async function runWithServices(runCommand) {
     // Without a purchase checker, the jobs would downgrade subscribers whose renewal is due.
     app.get(SchedulerRegistry).deleteInterval(JOB_INTERVAL_NAME);
     try {
-        await runCommand(app);
+        return await runCommand(app);
     } finally {
         await app.close();
     }

@@ -1,8 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DAY_MS } from '@waxmark/core';
-import { DataSource, LessThanOrEqual } from 'typeorm';
+import { DataSource } from 'typeorm';
 
-import { Record } from '../database/schemas/record.schema.js';
 import { CLOCK } from '../injection-tokens.js';
 import { BillingService } from '../services/billing.service.js';
 import { ExpiryRemindersService } from './expiry-reminders.service.js';
@@ -38,10 +37,12 @@ export class ExpiryJobsService {
     }
 
     async #expireLinks() {
-        await this.dataSource.manager.update(
-            Record,
-            { status: 'published', expiresAt: LessThanOrEqual(this.clock.now()) },
-            { status: 'expired' },
+        // SKIP LOCKED avoids a deadlock with an upgrade or a deletion. The next run finds the skipped rows.
+        await this.dataSource.query(
+            `UPDATE records SET status = 'expired' WHERE id IN (
+                SELECT id FROM records WHERE status = 'published' AND "expiresAt" <= $1 FOR NO KEY UPDATE SKIP LOCKED
+             )`,
+            [this.clock.now()],
         );
     }
 

@@ -9,6 +9,9 @@ import { createExpiryReminderMessage } from '../mail/messages.js';
 
 const MAX_LISTED_RECORDS = 50;
 
+/** A failure of one of these concerns the recipient or the content, not the SMTP server. */
+const PER_MESSAGE_SMTP_COMMANDS = ['RCPT TO', 'DATA'];
+
 // Links that expire after $1 and no later than $2. A link whose expiry has moved since its reminder is due again.
 const IS_REMINDER_DUE = `status = 'published' AND "expiresAt" > $1 AND "expiresAt" <= $2
     AND "remindedExpiresAt" IS DISTINCT FROM "expiresAt"`;
@@ -57,22 +60,26 @@ export class ExpiryRemindersService {
         });
         try {
             await this.mailer.sendMail(owner.email, message);
-            await this.#markAsReminded(records);
+            await this.#recordReminder(owner, records);
         } catch (error) {
-            if (error.command !== 'RCPT TO') {
+            if (!PER_MESSAGE_SMTP_COMMANDS.includes(error.command)) {
                 throw error;
             }
-            // One rejected recipient must not block the other owners. It is tried again after a day.
-            this.logger.warn({ err: error, userId: owner.id }, 'reminder recipient rejected');
+            // One rejected message must not block the other owners. Its records stay due, for another try in a day.
+            this.logger.warn({ err: error, userId: owner.id }, 'reminder rejected');
+            await this.#recordReminder(owner, []);
         }
-        await this.dataSource.manager.update(User, owner.id, { remindedAt: this.clock.now() });
     }
 
-    async #markAsReminded(records) {
-        await this.dataSource.query(
-            `UPDATE records SET "remindedExpiresAt" = reminded."expiresAt"
-             FROM unnest($1::uuid[], $2::timestamptz[]) AS reminded (id, "expiresAt") WHERE records.id = reminded.id`,
-            [records.map((record) => record.id), records.map((record) => record.expiresAt)],
-        );
+    async #recordReminder(owner, records) {
+        await this.dataSource.transaction(async (manager) => {
+            await manager.update(User, owner.id, { remindedAt: this.clock.now() });
+            await manager.query(
+                `UPDATE records SET "remindedExpiresAt" = reminded."expiresAt"
+                 FROM unnest($1::uuid[], $2::timestamptz[]) AS reminded (id, "expiresAt")
+                 WHERE records.id = reminded.id`,
+                [records.map((record) => record.id), records.map((record) => record.expiresAt)],
+            );
+        });
     }
 }
