@@ -7,6 +7,10 @@ import { getButton, getHeading, openRecord, readText, scrollToLastRow, USER_AGEN
 
 const NOTE_ONLY = [{ text: 'Left at the door.' }];
 
+function getReceiptRows(page) {
+    return page.getByRole('group');
+}
+
 describe('view receipts', () => {
     const server = useTestServer();
     const app = useAppBrowser();
@@ -40,7 +44,7 @@ describe('view receipts', () => {
         const page = await openRecordDetail(user, record);
 
         await getHeading(page, 'Opened 2 times').waitFor();
-        expect(await page.getByRole('listitem').allTextContents()).toEqual([
+        expect(await getReceiptRows(page).allTextContents()).toEqual([
             expect.stringMatching(`^Safari.*, ${safariTime}$`),
             expect.stringMatching(`^Firefox.*, ${firefoxTime}$`),
         ]);
@@ -54,10 +58,10 @@ describe('view receipts', () => {
 
         const page = await openRecordDetail(user, record);
 
-        expect(await readText(page.getByRole('listitem'))).toContain('Safari');
+        expect(await readText(getReceiptRows(page))).toContain('Safari');
         await getButton(page, '1 wrong password').click();
         await getHeading(page, 'Wrong passwords').waitFor();
-        expect(await readText(page.getByRole('listitem'))).toContain('Firefox');
+        expect(await readText(getReceiptRows(page))).toContain('Firefox');
     });
 
     it('pages back to the first of many opens', async () => {
@@ -69,7 +73,7 @@ describe('view receipts', () => {
 
         await getButton(page, 'See all 40 opens').click();
 
-        await expect.poll(() => scrollToLastRow(page.getByRole('listitem'))).toContain('Firefox');
+        await expect.poll(() => scrollToLastRow(getReceiptRows(page))).toContain('Firefox');
     });
 
     it('names a visitor’s country and credits its source', async () => {
@@ -80,7 +84,7 @@ describe('view receipts', () => {
 
         const page = await openRecordDetail(user, record);
 
-        expect(await readText(page.getByRole('listitem'))).toContain('Safari · Ireland');
+        expect(await readText(getReceiptRows(page))).toContain('Safari · Ireland');
         expect(await page.getByRole('link', { name: 'DB-IP' }).isVisible()).toBe(true);
     });
 

@@ -88,24 +88,24 @@ async function captureProRecords({ server, appBrowser, saveScreenshots }) {
 
     await captureSealedRecord(page, openedRecord, saveScreenshots);
 
-    await openRecord(page, tamperedRecord.title);
-    await readVerdict(page);
-    await saveScreenshots(page, 'app-detail-tampered');
-
-    await getButton(page, 'Back').click();
-
-    await user.requestOk('DELETE', `/records/${tamperedRecord.id}`);
-    await openRecord(page, tamperedRecord.title);
-    await getHeading(page, 'Record deleted').waitFor();
-    await saveScreenshots(page, 'app-detail-deleted');
-    await getButton(page, 'Back').click();
-
     await page.context().setOffline(true);
     await page.getByRole('alert').waitFor();
     await saveScreenshots(page, 'app-records-offline');
     await openRecord(page, openedRecord.title);
     await readVerdict(page);
     await saveScreenshots(page, 'app-detail-offline');
+    await getButton(page, 'Back').click();
+    await page.context().setOffline(false);
+
+    await openRecord(page, tamperedRecord.title);
+    await readVerdict(page);
+    await saveScreenshots(page, 'app-detail-tampered');
+    await getButton(page, 'Back').click();
+
+    await user.requestOk('DELETE', `/records/${tamperedRecord.id}`);
+    await openRecord(page, tamperedRecord.title);
+    await getHeading(page, 'Record deleted').waitFor();
+    await saveScreenshots(page, 'app-detail-deleted');
     await page.context().close();
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { Text } from './Text.jsx';
 import { SHAPE, useColors } from './theme.js';
 
-export function SwitchRow({ label, hint, value, isDisabled = false, onValueChange }) {
+export function SwitchRow({ label, hint, value, onValueChange }) {
     const colors = useColors();
     return (
         <View style={styles.row}>
@@ -18,7 +18,7 @@ export function SwitchRow({ label, hint, value, isDisabled = false, onValueChang
             <Switch
                 accessibilityLabel={label}
                 value={value}
-                disabled={isDisabled}
+
                 hitSlop={12}
                 trackColor={{ false: colors.outline, true: colors.brand }}
                 ios_backgroundColor={colors.outline}

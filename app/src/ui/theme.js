@@ -1,6 +1,6 @@
 import { COLORS } from '@waxmark/core';
-import { useSyncExternalStore } from 'react';
 import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 export { SHAPE } from '@waxmark/core';
 
@@ -38,21 +38,13 @@ export const TEXT_VARIANTS = {
     mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 19 },
 };
 
-/**
- * Returns `light` or `dark`. This is what useColorScheme does on a phone. Its browser version subscribes again on every
- * render, and so misses changes.
- */
+// One listener serves the whole app. useColorScheme would add one for every Text and Icon on screen.
+const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));
+
+/** Returns `light` or `dark`. */
 export function useThemeName() {
-    return useSyncExternalStore(subscribeToAppearance, getThemeName);
-}
-
-function subscribeToAppearance(onChange) {
-    const subscription = Appearance.addChangeListener(onChange);
-    return () => subscription.remove();
-}
-
-function getThemeName() {
-    return Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+    return useAppearance(({ colorScheme }) => (colorScheme === 'dark' ? 'dark' : 'light'));
 }
 
 export function useColors() {

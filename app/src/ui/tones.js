@@ -4,5 +4,4 @@ export const TONES = {
     info: { foreground: 'brand', background: 'brandTint' },
     warning: { foreground: 'warning', background: 'warningTint' },
     error: { foreground: 'error', background: 'errorTint' },
-    inverse: { foreground: 'page', background: 'text' },
 };

@@ -6,7 +6,7 @@ import { Touchable } from '../../ui/Touchable.jsx';
 
 export function ReceiptRow({ receipt }) {
     return (
-        <View accessible role="listitem" style={styles.row}>
+        <View accessible role="group" style={styles.row}>
             <Text style={styles.visitor}>
                 {[receipt.userAgentFamily, receipt.countryName].filter(Boolean).join(' · ')}
             </Text>

@@ -31,18 +31,16 @@ export const RecordRow = memo(function RecordRow({ record, onOpen }) {
                     <Text variant="bodyStrong" color={record.title ? 'text' : 'secondaryText'} numberOfLines={3}>
                         {title}
                     </Text>
-                    <View style={styles.line}>
+                    <View style={styles.summary}>
                         <Badge {...badge} />
-                        <Text variant="caption" color="secondaryText" style={styles.caption}>
+                        {record.hasPassword && <Icon icon={faLock} size={12} color="brand" />}
+                        <Text variant="caption" color="secondaryText" style={styles.summaryText}>
                             {summary}
                         </Text>
                     </View>
-                    <View style={styles.line}>
-                        <Text variant="caption" color={detail.color ?? 'secondaryText'} style={styles.caption}>
-                            {detail.text}
-                        </Text>
-                        {record.hasPassword && <Icon icon={faLock} size={12} color="secondaryText" />}
-                    </View>
+                    <Text variant="caption" color={detail.color ?? 'secondaryText'}>
+                        {detail.text}
+                    </Text>
                 </View>
             </Card>
         </Touchable>
@@ -62,6 +60,6 @@ function describeDraft({ itemCount, waitingCount, failedCount }) {
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', padding: 12 },
     content: { flex: 1, gap: 3 },
-    caption: { maxWidth: '100%' },
-    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
+    summaryText: { maxWidth: '100%' },
+    summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
 });
