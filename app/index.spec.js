@@ -1,12 +1,15 @@
 // Runs once for iOS and once for Android.
 import '@waxmark/test/native/native-mocks.js';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone } from '@waxmark/test/app/test-phone.js';
 import Constants from 'expo-constants';
-import { AppRegistry } from 'react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { AppRegistry, Platform } from 'react-native';
 
 import buildAppConfig from './app.config.js';
+// Loaded ahead, so that compiling the screens does not count against a test's timeout.
+import './src/App.jsx';
 
 jest.mock('expo-constants', () => ({ ...jest.requireActual('expo-constants'), __esModule: true, default: {} }));
 
@@ -45,9 +48,12 @@ async function signIn() {
 }
 
 describe('the phone’s entry point', () => {
-    it('offers Google sign-in on a fresh install', async () => {
+    it('starts Google sign-in with the client id of its platform', async () => {
+        openAuthSessionAsync.mockResolvedValue({ type: 'cancel' });
         render(<PhoneApp />);
-        expect(await screen.findByRole('button', { name: /Google/ })).toBeOnTheScreen();
+        fireEvent.press(await screen.findByRole('button', { name: /Google/ }));
+        await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+        expect(openAuthSessionAsync.mock.lastCall[0]).toContain(`client_id=${Platform.OS}-client-id`);
     });
 
     it('keeps the user signed in after a restart', async () => {

@@ -1,6 +1,7 @@
 import { describeFailure } from '@waxmark/core';
 
 const MESSAGES = {
+    'undecodable-photo': 'This phone can’t open the photo. It may be damaged, very large, or in an unusual format.',
     'no-picture': 'This file has no picture. Attach a photo or a video.',
     'location-not-removable':
         'This video may hold a location that Waxmark can’t remove, so it was left out. ' +

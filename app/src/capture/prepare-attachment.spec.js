@@ -80,9 +80,9 @@ describe('an attached photo', () => {
         expect(listAllFileUris()).toEqual([files.getUri(fileName)]);
     });
 
-    it('is refused as damaged if it does not decode', async () => {
+    it('is refused if the phone cannot decode it', async () => {
         openPhoto.mockRejectedValue(new Error('Loading bitmap failed'));
-        await expect(attachFile(HEIC)).rejects.toMatchObject({ code: 'damaged-file' });
+        await expect(attachFile(HEIC)).rejects.toMatchObject({ code: 'undecodable-photo' });
     });
 
     it('leaves no file when the disk fills up', async () => {

@@ -16,7 +16,7 @@ const JPEG_ENCODINGS = [1, 0.95, 0.9, 0.8, 0.7, 0.6, 0.5].map((quality) => ({ fo
 export async function reencodePhoto({ files, photoEncoder }, { source, format, tier, baseName }) {
     const maxBytes = LIMITS[tier].maxBytesPerItem;
     const photo = await photoEncoder.openPhoto(files.getUri(source.fileName)).catch(() => {
-        throw new FileRefusedError('damaged-file');
+        throw new FileRefusedError('undecodable-photo');
     });
     try {
         for (const encoding of listEncodings(format, { isSourceWithinLimit: source.size <= maxBytes })) {
