@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createPhoto } from '../support/photos.js';
@@ -42,8 +43,8 @@ describe('previews', () => {
 });
 
 describe('the full-screen view', () => {
-    async function openFirstPhoto(contextOptions) {
-        const page = await openPage(record.url, contextOptions);
+    async function openFirstPhoto(contextOptions, url = record.url) {
+        const page = await openPage(url, contextOptions);
         await page.getByRole('button', { name: 'View photo 1 full screen' }).press('Enter');
         const dialog = page.getByRole('dialog');
         await dialog.getByText('Original, checked on this device').waitFor();
@@ -55,6 +56,16 @@ describe('the full-screen view', () => {
 
         expect(await dialog.innerText()).toContain('CAPTURED LIVE');
         await expect.poll(() => dialog.getByRole('img').evaluate((image) => image.naturalHeight)).toBe(2400);
+    });
+
+    test('shows a transparent photo on white, where dark writing can be read', async () => {
+        const create = { width: 400, height: 300, channels: 4, background: 'transparent' };
+        const { url } = await publishRecord({ items: [{ content: await sharp({ create }).png().toBuffer() }] });
+        const { page } = await openFirstPhoto({}, url);
+
+        const screenshot = await page.screenshot({ clip: { x: 195, y: 420, width: 1, height: 1 } });
+
+        expect([...(await sharp(screenshot).removeAlpha().raw().toBuffer())]).toEqual([255, 255, 255]);
     });
 
     test('changes the label together with the photo', async () => {

@@ -1,6 +1,10 @@
 // Reads an evidence ZIP for the offline verifier and the terminal verifier.
+import { MEGABYTE } from '@waxmark/core';
 import { checkArchive, CorruptEntryError } from '@waxmark/core/check-archive';
 import * as zip from '@zip.js/zip.js/lib/zip-core-native.js';
+
+// Each read of a File is a round trip to the browser process. A saved page has no worker script to load.
+zip.configure({ chunkSize: 2 * MEGABYTE, useWebWorkers: false });
 
 /** A full record has 206 files, and Finder adds one more for each. */
 const MAX_ENTRY_COUNT = 5000;
@@ -81,7 +85,7 @@ class RangeReader extends zip.Reader {
 
 async function listEntries(rangeReader, signal) {
     // Nothing is written to disk, so an unsafe name is harmless here. checkArchive reports it as an added file.
-    const options = { useWebWorkers: false, filenameValidation: 'tolerant', checkLocalFilename: true, signal };
+    const options = { filenameValidation: 'tolerant', checkLocalFilename: true, signal };
     const zipReader = new zip.ZipReader(rangeReader, options);
     const entries = [];
     try {

@@ -2,6 +2,7 @@ import { faChevronLeft, faChevronRight, faMinus, faPlus, faXmark } from '@fortaw
 
 import { IconButton } from '../ui/IconButton.jsx';
 import { Modal } from '../ui/Modal.jsx';
+import { buildSvgUrl } from '../ui/svg-url.js';
 import { ItemHeading } from './ItemHeading.jsx';
 import { useOriginalPhoto } from './use-original-photo.js';
 import { useZoom } from './use-zoom.js';
@@ -72,7 +73,10 @@ export function PhotoViewer({ session, photos, photo, onSelect }) {
                         src={imageUrl}
                         alt={name}
                         draggable={false}
-                        style={{ transform: `translate(${view.x}px, ${view.y}px) scale(${view.scale})` }}
+                        style={{
+                            backgroundImage: buildBackdrop(photo),
+                            transform: `translate(${view.x}px, ${view.y}px) scale(${view.scale})`,
+                        }}
                     />
                 )}
             </div>
@@ -109,4 +113,13 @@ export function PhotoViewer({ session, photos, photo, onSelect }) {
             </div>
         </Modal>
     );
+}
+
+/** Returns a white CSS image in the photo's shape, so that transparent areas look as they do in its preview. */
+function buildBackdrop({ mimeType, width, height }) {
+    if (mimeType === 'image/jpeg') {
+        return 'none';
+    }
+    const rectangle = '<rect width="100%" height="100%" fill="white"/>';
+    return `url("${buildSvgUrl(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${rectangle}</svg>`)}")`;
 }

@@ -10,23 +10,27 @@ export function usePlayback(session, item) {
     const [initialUrl] = useState(item.url);
     const [status, setStatus] = useState(initialUrl ? 'ready' : 'unloaded');
     const resumeStateRef = useRef({ isPlaying: false, timeSec: 0 });
-    const wasReloadedRef = useRef(false);
+    const retriedUrlRef = useRef(null);
 
-    async function reloadMedia() {
-        const media = mediaRef.current;
-        const { timeSec } = resumeStateRef.current;
-        wasReloadedRef.current = true;
+    /** Returns a URL that serves the item now, or null after setting the status to `failed`. */
+    async function resolveUrl() {
         setStatus('loading');
         try {
-            media.src = await session.resolveOriginalUrl(item.position);
+            return await session.resolveOriginalUrl(item.position);
         } catch {
             setStatus('failed');
-            return;
+            return null;
         }
+    }
+
+    function loadMedia(url) {
+        const media = mediaRef.current;
+        const { isPlaying, timeSec } = resumeStateRef.current;
+        retriedUrlRef.current = url;
         setStatus('ready');
-        media.load();
+        media.src = url;
         media.currentTime = timeSec;
-        if (resumeStateRef.current.isPlaying) {
+        if (isPlaying) {
             startPlayback(media);
         }
     }
@@ -36,7 +40,7 @@ export function usePlayback(session, item) {
         if (status === 'ready') {
             startPlayback(mediaRef.current);
         } else if (status !== 'loading') {
-            reloadMedia();
+            resolveUrl().then((url) => url && loadMedia(url));
         }
     }
 
@@ -47,16 +51,20 @@ export function usePlayback(session, item) {
 
     function seekMedia(timeSec) {
         resumeStateRef.current.timeSec = timeSec;
-        wasReloadedRef.current = false;
         mediaRef.current.currentTime = timeSec;
     }
 
-    /** A lapsed URL and an unsupported format raise the same error, so only a second error in a row is final. */
-    function handleError() {
-        if (wasReloadedRef.current) {
-            setStatus(mediaRef.current.error.code === MediaError.MEDIA_ERR_NETWORK ? 'failed' : 'unplayable');
+    /** A lapsed URL and an unsupported format raise the same error, so it is final only once a working URL was retried. */
+    async function handleError() {
+        const errorCode = mediaRef.current.error?.code;
+        const url = await resolveUrl();
+        if (!url) {
+            return;
+        }
+        if (url === retriedUrlRef.current) {
+            setStatus(errorCode === MediaError.MEDIA_ERR_NETWORK ? 'failed' : 'unplayable');
         } else {
-            reloadMedia();
+            loadMedia(url);
         }
     }
 
@@ -73,15 +81,13 @@ export function usePlayback(session, item) {
         if (media.error || media.readyState === HTMLMediaElement.HAVE_NOTHING) {
             return;
         }
-        if (media.currentTime > resumeStateRef.current.timeSec) {
-            wasReloadedRef.current = false;
-        }
         resumeStateRef.current = { isPlaying: !media.paused, timeSec: media.currentTime };
     }
 
     const mediaProps = {
         ref: mediaRef,
-        src: initialUrl,
+        // Safari on iOS draws a video's first frame only if the URL has a start time.
+        src: initialUrl && item.kind === 'video' ? `${initialUrl}#t=0.001` : initialUrl,
         onError: handleError,
         onLoadedData: handleLoadedData,
         onPlay: () => (resumeStateRef.current.isPlaying = true),

@@ -27,14 +27,14 @@ const OWNER_DATA = [
     {
         name: 'Account',
         content:
-            'Your e-mail address, your name if you give one, your plan and its proof of purchase, a one-way hash of your password, and your Google account’s ID if you sign in with Google.',
+            'Your e-mail address, your name if you or Google give one, your plan and its proof of purchase, a one-way hash of your password, and your Google account’s ID if you sign in with Google.',
         retention:
             'Kept until you delete your account. A sign-in ends after 90 days without use, and a mailed code after 15 minutes.',
     },
     {
         name: 'Records',
         content:
-            'Titles, notes, photos and recordings, with their times, fingerprints and previews, and a one-way hash of a link’s password. Drafts are stored on the server too.',
+            'Titles, notes, photos and recordings, with their times, fingerprints and previews, and a one-way hash of a link’s password. Drafts are stored on the server too, as are the times that it gives out while the camera or recorder is open.',
         retention: `Kept until you delete them. A link closes after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro unless it is permanent. That deletes nothing.`,
     },
     {

@@ -148,7 +148,6 @@ progress {
     &::-webkit-progress-value {
         border-radius: 3px;
         background: currentColor;
-        transition: width 0.2s;
     }
 
     &::-moz-progress-bar {

@@ -105,6 +105,7 @@
     align-items: center;
     gap: 6px;
     min-height: var(--touch-target);
+    padding-block: 6px;
     color: var(--secondary-text);
     text-align: start;
     text-decoration: none;

@@ -96,6 +96,7 @@
         position: absolute;
         width: 100%;
         height: 100%;
+        background: center / contain no-repeat;
         object-fit: contain;
     }
 }

@@ -51,8 +51,9 @@ main {
 
 .banner-content {
     display: flex;
+    flex-wrap: wrap;
     align-items: center;
-    gap: 16px;
+    gap: 4px 16px;
     min-height: 6rem;
     padding-block: 16px;
     font-size: 0.9375rem;
@@ -70,7 +71,7 @@ main {
 }
 
 .banner-text {
-    flex: 1;
+    flex: 1 1 11rem;
 }
 
 .banner-title {

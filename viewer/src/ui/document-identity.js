@@ -1,5 +1,7 @@
 import { buildMarkSvg, COLORS } from '@waxmark/core';
 
+import { buildSvgUrl } from './svg-url.js';
+
 export const NEUTRAL_TITLE = 'Shared record';
 
 /** A transparent image. Without an icon, a browser would keep the previous one or request /favicon.ico. */
@@ -13,8 +15,4 @@ export const MARK_ICON_URL = buildSvgUrl(
 export function setDocumentIdentity({ title = NEUTRAL_TITLE, hasBranding }) {
     document.title = hasBranding ? `${title} · Waxmark` : title;
     document.querySelector('link[rel="icon"]').href = hasBranding ? MARK_ICON_URL : BLANK_ICON_URL;
-}
-
-function buildSvgUrl(svg) {
-    return `data:image/svg+xml,${encodeURIComponent(svg)}`;
 }

@@ -1,0 +1,3 @@
+export function buildSvgUrl(svg) {
+    return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
