@@ -22,6 +22,13 @@ export default {
             ...sharedOptions,
             displayName: 'android',
             preset: 'jest-expo/android',
+            // Unlike the default preset, a platform's preset does not name Expo's Babel preset.
+            transform: {
+                '\\.[jt]sx?$': [
+                    'babel-jest',
+                    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform: 'android' } },
+                ],
+            },
             testMatch: ['<rootDir>/index.spec.js'],
         },
     ],

@@ -74,7 +74,7 @@ export class Database {
     }
 
     findItem(itemId) {
-        return [...this.records.values()].flatMap((record) => record.items).find((item) => item.id === itemId);
+        return [...this.records.values()].map(({ items }) => items.find(({ id }) => id === itemId)).find(Boolean);
     }
 
     /** Returns `{ item, record }`. */
