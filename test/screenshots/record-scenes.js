@@ -7,7 +7,6 @@ import {
     failRequests,
     getButton,
     getHeading,
-    getRecordRows,
     holdRequests,
     openRecord,
     readVerdict,
@@ -28,6 +27,13 @@ export async function captureRecordScenes(context) {
 
 async function buildPhoto(sceneName, isLive = true) {
     return { content: await renderScene(sceneName), isLive };
+}
+
+function waitForThumbnails(page, expectedCount) {
+    return page.waitForFunction(
+        (count) => [...document.images].filter((image) => image.naturalWidth > 0).length >= count,
+        expectedCount,
+    );
 }
 
 async function captureEmptyList({ server, appBrowser, saveScreenshots }) {
@@ -78,7 +84,7 @@ async function captureProRecords({ server, appBrowser, saveScreenshots }) {
     const user = await server.createUser('pro');
     const { openedRecord, tamperedRecord } = await createProRecords(server, user);
     const page = await appBrowser.openApp({ server, user, permissions: ['clipboard-write'] });
-    await getRecordRows(page).first().waitFor();
+    await waitForThumbnails(page, 3);
     await saveScreenshots(page, 'app-records');
 
     await page.getByRole('searchbox').fill('sofa');
@@ -148,6 +154,7 @@ async function captureFreeRecord({ server, appBrowser, saveScreenshots }) {
     await server.advanceClock(((LIMITS.free.linkDays + 1) * DAY_MS) / SECOND_MS);
     await page.reload();
     await page.getByText('Expired', { exact: true }).waitFor();
+    await waitForThumbnails(page, 1);
     await saveScreenshots(page, 'app-records-expired');
 
     await openRecord(page, record.title);

@@ -9,7 +9,7 @@ export function CheckNotice({ verdict, check }) {
     const problemSentences = summarizeProblems(check.result?.problems ?? []);
     if (verdict === 'tampered') {
         const sentences = ['This record no longer matches its seal.', ...problemSentences];
-        return <Notice tone="error" message={sentences.join(' ')} />;
+        return <Notice tone="error" message={sentences.join('\n')} />;
     }
     if (verdict === 'unverifiable') {
         const causes = check.error ? [check.error.message] : problemSentences;
@@ -17,7 +17,7 @@ export function CheckNotice({ verdict, check }) {
         return (
             <Notice
                 tone="warning"
-                message={sentences.join(' ')}
+                message={sentences.join('\n')}
                 actionLabel="Check again"
                 onAction={() => check.recheck()}
             />

@@ -10,6 +10,7 @@ import { Icon } from '../../ui/Icon.jsx';
 import { ItemThumbnail } from '../../ui/items/ItemThumbnail.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { Touchable } from '../../ui/Touchable.jsx';
+import { useHasLargeText } from '../../ui/use-has-large-text.js';
 
 const STATUS_BADGES = {
     draft: { label: 'Draft', tone: 'neutral' },
@@ -18,6 +19,7 @@ const STATUS_BADGES = {
 };
 
 export const RecordRow = memo(function RecordRow({ record, onOpen }) {
+    const hasLargeText = useHasLargeText();
     const title = record.title || 'Untitled record';
     const badge = STATUS_BADGES[record.status];
     const summary = `${formatCount(record.itemCount, 'item')} · ${formatLocalDate(record.createdAt)}`;
@@ -25,7 +27,7 @@ export const RecordRow = memo(function RecordRow({ record, onOpen }) {
     const nameParts = [title, badge.label, summary, detail.text, record.hasPassword && 'Password protected'];
     return (
         <Touchable aria-label={nameParts.filter(Boolean).join(', ')} onPress={() => onOpen(record)}>
-            <Card style={styles.card}>
+            <Card style={[styles.card, !hasLargeText && styles.row]}>
                 <ItemThumbnail kind={record.thumbnailSource ? 'photo' : 'note'} source={record.thumbnailSource} />
                 <View style={styles.content}>
                     <Text variant="bodyStrong" color={record.title ? 'text' : 'secondaryText'} numberOfLines={3}>
@@ -58,8 +60,9 @@ function describeDraft({ itemCount, waitingCount, failedCount }) {
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: 12 },
-    content: { flex: 1, gap: 3 },
+    card: { padding: 12 },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    content: { flexShrink: 1, gap: 3 },
     summaryText: { maxWidth: '100%' },
     summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
 });
