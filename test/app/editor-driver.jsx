@@ -8,9 +8,10 @@ import { createTestPhone } from './test-phone.js';
 
 /**
  * Renders the whole app on fake timers, with the Editor open on a draft that has `items` (see createOtherPhone).
+ * `beforeOpen(phone, draft)` runs while Records is still on screen.
  * Returns the test phone with `recordId`, `fetchRecord`, `setAppState`, `setOnline` and `pressHardwareBack`.
  */
-export async function openEditor({ tier = 'free', items = [] } = {}) {
+export async function openEditor({ tier = 'free', items = [], beforeOpen } = {}) {
     jest.useFakeTimers();
     const phone = await createTestPhone({ tier });
     const draft = await phone.otherPhone.createDraft({ items });
@@ -21,6 +22,7 @@ export async function openEditor({ tier = 'free', items = [] } = {}) {
 
     render(<App {...phone.props} />);
     await advanceTime(1);
+    await beforeOpen?.(phone, draft);
     fireEvent.press(screen.getByText(draft.title));
     await advanceTime();
 

@@ -2,13 +2,15 @@ import { describe, expect, it } from 'vitest';
 
 import { readMediaFixture } from '../support/media-fixtures.js';
 import { getItemCard, waitForVerdict } from '../viewer/viewer-steps.js';
-import { getButton, readText } from './steps/account-steps.js';
+import { getButton, openRecord, readText } from './steps/account-steps.js';
 import {
+    answerDialog,
     attachFiles,
     fetchRecord,
     getItemRow,
     publishRecord,
     readItemNames,
+    recordUntil,
     recordVideo,
     recordVoice,
 } from './steps/editor-steps.js';
@@ -51,6 +53,21 @@ describe('voice and video', () => {
         await getButton(page, 'Close').click();
         await page.getByText('0 of 20 items').waitFor();
         expect(await readItemNames(page)).toEqual([]);
+    });
+
+    it('shows a recording as failed if the app was killed during it, and removes it', async () => {
+        const { page, user } = await openDraft({ title: 'Cellar' });
+        await getButton(page, 'Voice').click();
+        await recordUntil(page, /^0:/);
+
+        await page.reload();
+        await openRecord(page, 'Cellar');
+
+        expect(await readText(page.getByRole('alert'))).toContain('The app was closed during this recording');
+        await getButton(page, 'Remove').click();
+        await answerDialog(page, 'Remove');
+        await page.getByText('0 of 20 items').waitFor();
+        await expect.poll(async () => (await fetchRecord(user)).items).toEqual([]);
     });
 
     it('plays a voice note in the Editor, and seeks in it', async () => {

@@ -2,7 +2,14 @@ import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { failRequests, getButton, getField, getHeading, holdRequests } from '../journeys/steps/account-steps.js';
+import {
+    failRequests,
+    getButton,
+    getField,
+    getHeading,
+    holdRequests,
+    openRecord,
+} from '../journeys/steps/account-steps.js';
 import {
     addNote,
     answerDialog,
@@ -23,16 +30,17 @@ const LONG_TITLE = 'Move-out inspection of Flat 4B, 27 Wellington Crescent, with
 /** Drives every state of the Editor, capture, item and publish screens, and saves a screenshot of each. */
 export async function captureEditorScenes({ server, appBrowser, saveScreenshots }) {
     const sequences = [
-        { tier: 'free', scenes: [captureNewDraft, captureVoice, captureFullDraft, captureItems, captureFreePublish] },
+        { tier: 'free', scenes: [captureNewDraft, captureVoice, captureFilledDraft, captureItems, captureFreePublish] },
         { tier: 'pro', scenes: [captureVideo, captureProblems, captureProPublish] },
-        { tier: 'free', scenes: [captureOffline, captureDeniedAccess] },
+        { tier: 'free', scenes: [captureOffline, captureInterruption, captureDeniedAccess] },
+        { tier: 'pro', scenes: [captureItemLimit] },
     ];
     for (const { tier, scenes } of sequences) {
         const user = await server.createUser(tier);
         const page = await appBrowser.openApp({ server, user, deviceScaleFactor: 2, reducedMotion: 'reduce' });
         await showSampleToCamera(page, 'living-room');
         for (const captureScene of scenes) {
-            await captureScene({ page, server, save: (name) => saveScreenshots(page, `app-${name}`) });
+            await captureScene({ page, server, user, save: (name) => saveScreenshots(page, `app-${name}`) });
         }
         await page.context().close();
     }
@@ -59,7 +67,7 @@ async function captureVoice({ page, save }) {
     await getButton(page, 'Stop recording').click();
 }
 
-async function captureFullDraft({ page, save }) {
+async function captureFilledDraft({ page, save }) {
     await attachFiles(page, [await renderSample('kitchen')]);
     await getButton(page, 'Note').click();
     await save('note-empty');
@@ -83,14 +91,17 @@ async function captureFullDraft({ page, save }) {
 async function captureItems({ page, save }) {
     await getItemRow(page, 1).click();
     await save('item-photo');
+    await getButton(page, 'Details').click();
+    await save('item-details');
+    await getButton(page, 'Details').click();
     await getButton(page, 'Next item').click();
     await getButton(page, 'Play').click();
     await page.getByRole('timer').filter({ hasNotText: '0:00' }).waitFor();
     await getButton(page, 'Pause').click();
     await save('item-voice');
-    await getButton(page, 'Previous item').click();
-    await getButton(page, 'Details').click();
-    await save('item-details');
+    await getButton(page, 'Next item').click();
+    await getButton(page, 'Next item').click();
+    await save('item-note');
     await getButton(page, 'Close').click();
 }
 
@@ -192,8 +203,22 @@ async function captureOffline({ page, save }) {
     await save('publish-unchecked');
 }
 
-async function captureDeniedAccess({ page, save }) {
+async function captureInterruption({ page, save }) {
     await startRecord(page);
+    await getButton(page, 'Voice').click();
+    await recordUntil(page, /^0:(5[0-8]|[1-4]\d)/);
+    for (const visibilityState of ['hidden', 'visible']) {
+        await page.evaluate((value) => {
+            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, visibilityState);
+    }
+    await page.getByRole('alert').waitFor();
+    await save('recorder-interrupted');
+    await getButton(page, 'Done').click();
+}
+
+async function captureDeniedAccess({ page, save }) {
     await denyMediaAccess(page);
     for (const [buttonName, sceneName] of [
         ['Photo', 'camera-denied'],
@@ -204,6 +229,24 @@ async function captureDeniedAccess({ page, save }) {
         await save(sceneName);
         await getButton(page, 'Close').click();
     }
+}
+
+async function captureItemLimit({ page, user, save }) {
+    const draft = await user.createDraft('Stock count');
+    for (let number = 1; number <= 99; number += 1) {
+        await user.addNote(draft.id, `Shelf ${number}: complete.`);
+    }
+    const restoreRequests = await failRequests(page, `**/records/${draft.id}`);
+    await page.reload();
+    await openRecord(page, draft.title);
+    await getButton(page, 'Try again').waitFor();
+    await save('editor-load-error');
+    await restoreRequests();
+    await getButton(page, 'Try again').click();
+    await addNote(page, 'Shelf 100: two boxes short.');
+    await getItemRow(page, 100, 'Uploaded').waitFor();
+    await getButton(page, 'Photo').click();
+    await save('editor-full');
 }
 
 async function renderSample(name) {

@@ -29,7 +29,9 @@ export function DraftUnavailable({ recordId, error, onRetry }) {
                     <Button label="View record" onPress={() => navigation.replace('RecordDetail', { recordId })} />
                 </EmptyState>
             )}
-            {error && !isPublished && <LoadError title="Can’t open this draft" error={error} onRetry={onRetry} />}
+            {error && !isPublished && (
+                <LoadError title="Can’t open this draft" message={error.message} onRetry={onRetry} />
+            )}
         </Screen>
     );
 }
