@@ -5,10 +5,10 @@ import { useTask } from '../ui/use-task.js';
 import { DOWNLOAD_FAILURE_TEXT } from './link-wording.js';
 
 export function OriginalsCheck({ session, result }) {
-    const { status, progress, runTask, resetTask } = useTask();
+    const { status, progress, value: matchedPositions, runTask, resetTask } = useTask();
     const files = result.items.filter((item) => item.kind !== 'note');
-    const matchingFiles = files.filter((item) => !item.problem);
-    const totalBytes = matchingFiles.reduce((sum, item) => sum + item.bytes, 0);
+    const intactFiles = files.filter((item) => !item.problem);
+    const totalBytes = intactFiles.reduce((sum, item) => sum + item.bytes, 0);
     const isRunning = status === 'running';
     const startCheck = () => runTask((options) => session.checkFiles({ variants: ['original'], ...options }));
 
@@ -29,17 +29,19 @@ export function OriginalsCheck({ session, result }) {
                 {isRunning && (
                     <p className="caption">
                         {progress?.checkedItems ?? 0} of{' '}
-                        {formatCount(progress?.totalItems ?? matchingFiles.length, 'original')} checked
+                        {formatCount(progress?.totalItems ?? intactFiles.length, 'original')} checked
                     </p>
                 )}
-                {status === 'done' && <p className="outcome">{describeOutcome(matchingFiles.length, files.length)}</p>}
+                {status === 'done' && <p className="outcome">{describeOutcome(files, matchedPositions)}</p>}
                 {status === 'failed' && <ErrorText>{DOWNLOAD_FAILURE_TEXT}</ErrorText>}
             </div>
         </div>
     );
 }
 
-function describeOutcome(matchingCount, fileCount) {
+function describeOutcome(files, matchedPositions) {
+    const fileCount = files.length;
+    const matchingCount = files.filter((item) => !item.problem && matchedPositions.has(item.position)).length;
     if (matchingCount < fileCount) {
         return `Only ${matchingCount} of ${fileCount} originals matched on this device.`;
     }

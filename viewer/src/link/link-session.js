@@ -91,34 +91,51 @@ export class LinkSession extends RecordSession {
     }
 
     /**
-     * Downloads and hashes the given `variants` of each item that has no problem, one chunk in memory at a time.
-     * A mismatch changes the verdict. A failed download rejects.
+     * Downloads and hashes the given `variants` of each item that has no problem, one chunk in memory at a time, and
+     * returns the positions that matched. A mismatch changes the verdict. A failed download rejects.
      */
     async checkFiles({ variants, signal, onProgress, createFileHasher = createHasher }) {
-        const items = this.state.result.items.filter((item) => item.kind !== 'note' && !item.problem);
+        const listIntactFiles = () => this.state.result.items.filter((item) => item.kind !== 'note' && !item.problem);
+        const items = listIntactFiles();
         const totalBytes = items.reduce((sum, item) => sum + item.bytes, 0);
-        const progress = { checkedItems: 0, totalItems: items.length, checkedBytes: 0, totalBytes };
+        const matchedPositions = new Set(items.map((item) => item.position));
+        let checkedBytes = 0;
 
-        for (const { position, preview } of items) {
+        for (const [checkedItems, { position, preview }] of items.entries()) {
             for (const variant of variants.filter((name) => name === 'original' || preview)) {
-                const hasher = createFileHasher();
-                const handleChunk = (chunk) => {
-                    hasher.update(chunk);
-                    progress.checkedBytes += variant === 'original' ? chunk.length : 0;
-                    onProgress({ ...progress });
+                const onChunk = (chunk) => {
+                    checkedBytes += variant === 'original' ? chunk.length : 0;
+                    onProgress({ checkedItems, totalItems: items.length, checkedBytes, totalBytes });
                 };
-                try {
-                    await this.readFile(position, variant, handleChunk, signal);
-                    this.applyHash(position, variant, hasher.getHash());
-                } catch (error) {
-                    // If the renewal found that this item changed, the verdict already says so.
-                    if (!this.getItem(position)?.problem) {
-                        throw error;
-                    }
+                if (!(await this.#checkFile(position, variant, { hasher: createFileHasher(), onChunk, signal }))) {
+                    matchedPositions.delete(position);
                 }
             }
-            progress.checkedItems += 1;
         }
+
+        // A server could report a problem while an item's turn passes, and withdraw it in a later renewal.
+        const skippedItem = listIntactFiles().find((item) => !matchedPositions.has(item.position));
+        if (skippedItem) {
+            throw new Error(`The item at position ${skippedItem.position} was not hashed.`);
+        }
+        return matchedPositions;
+    }
+
+    /** Returns whether the file matches. Returns false if its download failed because the item now has a problem. */
+    async #checkFile(position, variant, { hasher, onChunk, signal }) {
+        function handleChunk(chunk) {
+            hasher.update(chunk);
+            onChunk(chunk);
+        }
+        try {
+            await this.readFile(position, variant, handleChunk, signal);
+        } catch (error) {
+            if (this.getItem(position)?.problem) {
+                return false;
+            }
+            throw error;
+        }
+        return this.applyHash(position, variant, hasher.getHash());
     }
 
     async #openInForeground() {

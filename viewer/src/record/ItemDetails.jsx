@@ -1,9 +1,11 @@
 import { faChevronDown, faDownload } from '@fortawesome/free-solid-svg-icons';
-import { formatBytes, formatDuration, formatUtcDateTime, getItemFileName, KIND_NAMES } from '@waxmark/core';
+import { formatBytes, formatDuration, formatUtcDateTime, getItemFileName } from '@waxmark/core';
 import { useState } from 'preact/hooks';
 
 import { DownloadLink } from '../ui/DownloadLink.jsx';
 import { Icon } from '../ui/Icon.jsx';
+
+const DETAILS_LABELS = { photo: 'Photo details', video: 'Video details', voice: 'Voice details', note: 'Note details' };
 
 /** The foot of an item's card: its sealed facts on request, and the download of its original. */
 export function ItemDetails({ session, item }) {
@@ -12,7 +14,7 @@ export function ItemDetails({ session, item }) {
         <div className="item-details screen-only">
             <div className="item-actions">
                 <button type="button" className="item-action" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
-                    {KIND_NAMES[item.kind]} details
+                    {DETAILS_LABELS[item.kind]}
                     <Icon icon={faChevronDown} />
                 </button>
                 {item.kind !== 'note' && <OriginalDownloadLink session={session} item={item} className="item-action" />}

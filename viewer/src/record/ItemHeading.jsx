@@ -26,7 +26,7 @@ export function ItemHeading({ item }) {
     );
 }
 
-export function OriginLabel({ origin }) {
+function OriginLabel({ origin }) {
     return (
         <span className={`origin-label origin-${origin}`}>
             <Icon icon={ORIGIN_ICONS[origin]} />

@@ -40,8 +40,7 @@ h2 {
 }
 
 strong,
-h3,
-th {
+h3 {
     font-size: inherit;
     font-weight: 600;
 }

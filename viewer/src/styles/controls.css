@@ -55,7 +55,8 @@ button:disabled {
     text-align: start;
 }
 
-.icon-button {
+.icon-button,
+.play-button {
     display: grid;
     flex: none;
     place-items: center;

@@ -67,12 +67,6 @@
 }
 
 .play-button {
-    display: grid;
-    flex: none;
-    place-items: center;
-    width: var(--touch-target);
-    height: var(--touch-target);
-    border-radius: 50%;
     background: var(--brand);
     color: var(--on-brand);
     font-size: 16px;
