@@ -28,7 +28,7 @@ export default defineConfig({
             defineTestProject(
                 'server',
                 ['{server/src,dev/server,test/server,test/contract}/**/*.spec.js'],
-                ['test/setup/report-skipped-stores.js'],
+                ['test/setup/build-viewer.js', 'test/setup/report-skipped-stores.js'],
             ),
             defineTestProject('viewer', ['{viewer,test/viewer}/**/*.spec.js'], ['test/setup/build-viewer.js']),
             defineTestProject(

@@ -1,6 +1,5 @@
 // Jest mocks for the libraries under app/src/device/. Import this module before the code under test.
 // expo-file-system, NetInfo and expo-auth-session run their own JavaScript, over a mock of their native side.
-/* global beforeEach, jest */
 import { randomUUID } from 'node:crypto';
 
 import { Directory, File, Paths } from 'expo-file-system';

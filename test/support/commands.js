@@ -46,6 +46,11 @@ export function startCommand([executable, ...args], { directory, environment }) 
         result,
         /** Returns the first match of `pattern` in the output. */
         waitForOutput: (pattern) => waitUntil(() => findOutput(pattern), { timeoutMs: 170_000 }),
+        /** Sends `signal` to the command's own process, and returns `result`. */
+        stop(signal = 'SIGTERM') {
+            child.kill(signal);
+            return result;
+        },
         /** Sends SIGINT to the whole process group, as a terminal does on Ctrl-C, and returns `result`. */
         interrupt() {
             if (!hasEnded) {

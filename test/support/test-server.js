@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import net from 'node:net';
@@ -11,6 +11,12 @@ import { loadEnvironment } from '@waxmark/server';
 import { DataSource } from 'typeorm';
 
 import { ApiClient } from './api-client.js';
+
+// A port stays unbound while its server starts. So each Vitest worker has its own range, below the ephemeral ports
+// that the kernel assigns to other sockets.
+const PORTS_PER_WORKER = 500;
+const FIRST_PORT = 20_000 + Number(process.env.VITEST_POOL_ID ?? 0) * PORTS_PER_WORKER;
+let portOffset = randomInt(PORTS_PER_WORKER);
 
 /** Returns `{ environment, directory, remove }`: the settings of a throw-away database, store and signing key. */
 export async function createTestInstallation() {
@@ -32,9 +38,14 @@ export async function createTestInstallation() {
 }
 
 export async function findFreePort() {
-    const listener = net.createServer().listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    const { port } = listener.address();
+    portOffset = (portOffset + 1) % PORTS_PER_WORKER;
+    const port = FIRST_PORT + portOffset;
+    const listener = net.createServer().listen(port, '127.0.0.1');
+    try {
+        await once(listener, 'listening');
+    } catch {
+        return findFreePort();
+    }
     await once(listener.close(), 'close');
     return port;
 }

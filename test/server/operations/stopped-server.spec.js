@@ -57,7 +57,7 @@ describe('a server that is stopped', () => {
         await resume();
 
         expect((await replyPromise).status).toBe(200);
-        expect((await exitPromise).code).toBe(0);
+        expect((await exitPromise).exitCode).toBe(0);
     });
 
     it('by SIGTERM finishes a running upload', async () => {
