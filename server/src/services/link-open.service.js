@@ -101,19 +101,36 @@ export class LinkOpenService {
             await this.linkPasswords.assertPassword(record, viewer, password);
         }
 
-        const result = await this.recordCheck.checkStoredRecord(record.id, checkOptions);
+        // A client that knew the password is no link-preview bot, whatever its User-Agent says.
+        const needsReceipt = !isRenewal && (hasPassword || !isBot(viewer.userAgent));
+        const result = needsReceipt
+            ? await this.#checkWithReceipt(record.id, viewer, checkOptions)
+            : await this.recordCheck.checkStoredRecord(record.id, checkOptions);
         // The pass checked the slug that the row had then, which has to be the one that the viewer holds.
         const checkedRecord = result?.record.slug === slug ? result.record : null;
         assertLinkAvailable(checkedRecord, { isOwner: false, now: this.clock.now() });
 
-        // A client that knew the password is no link-preview bot, whatever its User-Agent says.
-        if (!isRenewal && (hasPassword || !isBot(viewer.userAgent))) {
-            await this.receipts.addReceipt(record.id, viewer, { passwordOk: true });
-        }
         return {
             reply: this.#getSharedReply(result, { isOwner: false }),
             visit: isRenewal ? visit : this.accessTokens.issueToken('visit', record.id, VISIT_LIFETIME_MS),
         };
+    }
+
+    /** Inserts the receipt during the pass, from its first progress on: an open refused for overload leaves none. */
+    async #checkWithReceipt(recordId, viewer, { signal, onProgress }) {
+        let pendingInsert;
+        const addReceiptOnce = () =>
+            (pendingInsert ??= this.receipts.addReceipt(recordId, viewer, { passwordOk: true }));
+        const result = await this.recordCheck.checkStoredRecord(recordId, {
+            signal,
+            onProgress(progress) {
+                // A failure is thrown by the await below.
+                addReceiptOnce().catch(() => {});
+                onProgress?.(progress);
+            },
+        });
+        await addReceiptOnce();
+        return result;
     }
 
     async #findRecordBySlug(slug) {

@@ -23,8 +23,8 @@ export class ReceiptsService {
     }
 
     /** Resolves once the receipt is committed. */
-    addReceipt(recordId, { address, userAgent }, { passwordOk }) {
-        return this.#insertBatcher.submitValue(recordId, {
+    async addReceipt(recordId, { address, userAgent }, { passwordOk }) {
+        await this.#insertBatcher.submitValue(recordId, {
             id: randomUUID(),
             recordId,
             openedAt: this.clock.now(),

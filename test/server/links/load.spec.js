@@ -73,7 +73,10 @@ test('a server with too many opens in progress refuses the next one, and recover
     // Started through the service, because this many sockets can exceed the limit on open files.
     const outcomes = Promise.allSettled(
         controllers.map(({ signal }, index) => {
-            const openRequest = { slug: hugeRecord.slug, viewer: { network: `198.51.100.${index % 4}` } };
+            const openRequest = {
+                slug: hugeRecord.slug,
+                viewer: { network: `198.51.100.${index % 4}`, userAgent: 'curl/8.5.0' },
+            };
             return server.app.get(LinkOpenService).openLink(openRequest, { signal });
         }),
     );
