@@ -4,6 +4,7 @@ import { DataSource } from 'typeorm';
 import { hashPassword, verifyPassword } from '../cryptography/passwords.js';
 import { User } from '../database/schemas/user.schema.js';
 import { CLOCK } from '../injection-tokens.js';
+import { KeyedSemaphore } from '../keyed-semaphore.js';
 import {
     createAccountExistsMessage,
     createNoAccountMessage,
@@ -24,6 +25,8 @@ import { insertUser, lockEmail } from './users.js';
 @Injectable()
 @Dependencies(DataSource, MailCodesService, SessionsService, RateLimitsService, CLOCK)
 export class EmailAuthService {
+    #loginSemaphore = new KeyedSemaphore(1);
+
     constructor(dataSource, mailCodes, sessions, rateLimits, clock) {
         this.dataSource = dataSource;
         this.mailCodes = mailCodes;
@@ -35,15 +38,10 @@ export class EmailAuthService {
     /** Returns `{ token, user }`. */
     async logIn({ email, password }, network) {
         await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
-        await this.rateLimits.consume(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
-        await this.rateLimits.consume(RATE_LIMITS.loginsPerEmail, email);
-
-        const passwordHash = (await this.dataSource.manager.findOneBy(User, { email }))?.passwordHash;
-        if (!(await isPasswordCorrect(passwordHash, password))) {
-            throw new SignInError();
-        }
-        await this.rateLimits.refund(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
-        await this.rateLimits.refund(RATE_LIMITS.loginsPerEmail, email);
+        // An attempt counts as wrong until it is verified, so parallel correct ones would exceed the rate limit.
+        const passwordHash = await this.#loginSemaphore.runExclusive(`${network} ${email}`, () =>
+            this.#verifyCredentials({ email, password }, network),
+        );
 
         return this.dataSource.transaction(async (manager) => {
             await lockEmail(manager, email);
@@ -92,6 +90,7 @@ export class EmailAuthService {
     }
 
     async requestReset({ email }, network) {
+        await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
         const hasAccount = await this.dataSource.manager.existsBy(User, { email });
         const createMessage = hasAccount ? createResetMessage : createNoAccountMessage;
         await this.mailCodes.issueCode({ email, purpose: 'reset', network, createMessage });
@@ -113,6 +112,20 @@ export class EmailAuthService {
             await this.rateLimits.deleteCounters(manager, [email]);
             return { user, token: await this.sessions.createSession(manager, user.id) };
         });
+    }
+
+    /** Returns the account's password hash if `password` matches it. Counts a failure and throws otherwise. */
+    async #verifyCredentials({ email, password }, network) {
+        await this.rateLimits.consume(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
+        await this.rateLimits.consume(RATE_LIMITS.loginsPerEmail, email);
+
+        const passwordHash = (await this.dataSource.manager.findOneBy(User, { email }))?.passwordHash;
+        if (!(await isPasswordCorrect(passwordHash, password))) {
+            throw new SignInError();
+        }
+        await this.rateLimits.refund(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
+        await this.rateLimits.refund(RATE_LIMITS.loginsPerEmail, email);
+        return passwordHash;
     }
 }
 

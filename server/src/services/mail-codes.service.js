@@ -39,6 +39,7 @@ export class MailCodesService {
         try {
             await this.mailer.sendMail(email, createMessage(code));
         } catch (error) {
+            await this.rateLimits.refund(RATE_LIMITS.mailsPerNetwork, network);
             await this.rateLimits.refund(RATE_LIMITS.mailsPerEmail, email);
             throw new ApiError(
                 503,

@@ -48,6 +48,14 @@ describe('a mail server that is down', () => {
         }
     });
 
+    it('does not count its failures against the mails that an office may request', async () => {
+        await sendRegistration(createEmail());
+
+        const counters = await server.runQuery(`SELECT "useCount" FROM rate_limits WHERE name = 'mails-per-network'`);
+
+        expect(counters).toEqual([{ useCount: 0 }]);
+    });
+
     it('lets the person sign up once it is back, however often they tried', async () => {
         const email = createEmail();
         for (let attemptIndex = 0; attemptIndex < 11; attemptIndex += 1) {

@@ -66,12 +66,29 @@ describe('rate limits', () => {
         expect(reply.status).toBe(429);
     });
 
-    it('does not count successful sign-ins', async () => {
+    it('does not count successful sign-ins, even parallel ones', async () => {
         const { user } = await signUp(server);
 
-        for (let loginIndex = 0; loginIndex < 12; loginIndex += 1) {
-            expect((await requestLogin(server, user.email)).status).toBe(200);
+        const replies = await Promise.all(Array.from({ length: 20 }, () => requestLogin(server, user.email)));
+
+        expect(replies.filter((reply) => reply.status === 200)).toHaveLength(20);
+    });
+
+    it('lets an office of 600 behind one address each request a code and enter one', async () => {
+        const headers = { 'X-Forwarded-For': '198.51.100.7' };
+        const statuses = [];
+        async function requestAndEnterCode() {
+            const body = { email: createEmail(), code: '000000', password: ACCOUNT_PASSWORD };
+            for (const path of ['/auth/forgot', '/auth/reset']) {
+                statuses.push((await server.anonymous.request('POST', path, body, headers)).status);
+            }
         }
+
+        for (let batchIndex = 0; batchIndex < 6; batchIndex += 1) {
+            await Promise.all(Array.from({ length: 100 }, requestAndEnterCode));
+        }
+
+        expect(new Set(statuses)).toEqual(new Set([202, 400]));
     });
 
     it('sends one address at most ten mails an hour', async () => {
