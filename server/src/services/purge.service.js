@@ -1,8 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { HOUR_MS } from '@waxmark/core';
-import { DataSource, In, IsNull, LessThanOrEqual, Not } from 'typeorm';
+import { DataSource, IsNull, LessThanOrEqual, Not } from 'typeorm';
 
-import { CaptureTicket } from '../database/schemas/capture-ticket.schema.js';
 import { DiscardedUpload } from '../database/schemas/discarded-upload.schema.js';
 import { Item } from '../database/schemas/item.schema.js';
 import { PurgeJob } from '../database/schemas/purge-job.schema.js';
@@ -67,8 +66,7 @@ export class PurgeService {
             for (const item of items) {
                 await this.#deleteObjects(item);
             }
-            const ticketIds = items.map((item) => item.captureTicketId).filter(Boolean);
-            await this.manager.delete(CaptureTicket, { id: In(ticketIds) });
+            await this.#deleteUsedTickets(recordId);
             // Cascades to the items, the receipts and the purge job.
             await this.manager.delete(Record, { id: recordId });
         } catch (error) {
@@ -76,6 +74,16 @@ export class PurgeService {
             const columns = { state: 'failed', attempts: attempts + 1, dueAt: this.#getRetryTime() };
             await this.manager.update(PurgeJob, { recordId }, columns);
         }
+    }
+
+    /** A removed item's ticket names no record, so this deletes the owner's used tickets that no other record has. */
+    async #deleteUsedTickets(recordId) {
+        await this.manager.query(
+            `DELETE FROM capture_tickets
+             WHERE "ownerId" = (SELECT "ownerId" FROM records WHERE id = $1) AND "usedByItemId" IS NOT NULL
+                AND NOT EXISTS (SELECT FROM items WHERE items.id = "usedByItemId" AND "recordId" <> $1)`,
+            [recordId],
+        );
     }
 
     /** The lock stops a running upload. A later one reads its item under the lock, and finds it deleted. */

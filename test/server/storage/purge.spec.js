@@ -53,6 +53,30 @@ describeEachStore('the purge', ({ createInstallation }) => {
         expect(await server.listRecordKeys(recordId)).toEqual([]);
     });
 
+    it('removes the ticket of a recording that never finished', async () => {
+        const { id: recordId } = await server.user.createDraft();
+        const { id: ticketId } = await server.user.createTicket('voice');
+        await server.user.requestOk('POST', '/items', { recordId, kind: 'voice', ticketId });
+        await deleteAndRunJobs(`/records/${recordId}`);
+        expect(await findTablesContaining(ticketId)).toEqual([]);
+    });
+
+    it('removes the ticket of an item that was removed before its record', async () => {
+        const { recordId, doneItem } = await createDraftWithFiles();
+        await deleteAndRunJobs(`/items/${doneItem.id}`);
+        await deleteAndRunJobs(`/records/${recordId}`);
+        expect(await findTablesContaining(doneItem.id)).toEqual([]);
+    });
+
+    it('keeps the ticket that an open camera holds', async () => {
+        const { recordId: deletedRecordId } = await createDraftWithFiles();
+        const { id: recordId } = await server.user.createDraft();
+        const { id: ticketId } = await server.user.createTicket();
+        await deleteAndRunJobs(`/records/${deletedRecordId}`);
+        const body = { recordId, kind: 'photo', ticketId, ...describeFile(photo) };
+        expect((await server.user.requestOk('POST', '/items', body)).origin).toBe('live');
+    });
+
     it('outlives a deleted account', async () => {
         const { id } = await server.user.publishRecord();
         await withoutMarker(server, () => deleteAndRunJobs('/me'));
