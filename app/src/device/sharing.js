@@ -6,6 +6,8 @@ import { Platform, Share } from 'react-native';
 import { deleteIfPresent, DOWNLOAD_DIRECTORY, ensureDirectory } from './directories.js';
 import { detectFullStorage } from './storage-space.js';
 
+let downloadAbortController;
+
 async function shareLink({ url, title }) {
     // Android ignores `url`, and iOS would send the link twice if it had both.
     await Share.share(Platform.OS === 'ios' ? { url } : { message: url, title }, { subject: title });
@@ -17,23 +19,32 @@ async function copyText(text) {
 
 /**
  * Downloads `url` and opens the share sheet for it. The file stays until the next download, launch or
- * deleteDownloads, because on Android the receiving app may read it after the sheet has closed.
+ * deleteDownloads, because on Android the receiving app may read it after the sheet has closed. A cancelled download
+ * resolves without opening the sheet.
  */
 async function shareDownload({ url, fileName, mimeType }) {
     await deleteDownloads();
+    downloadAbortController = new AbortController();
+    const { signal } = downloadAbortController;
     try {
         const file = await detectFullStorage(() => {
             ensureDirectory(DOWNLOAD_DIRECTORY);
-            return File.downloadFileAsync(url, new File(DOWNLOAD_DIRECTORY, fileName));
+            return File.downloadFileAsync(url, new File(DOWNLOAD_DIRECTORY, fileName), { signal });
         });
-        await shareAsync(file.uri, { mimeType });
+        if (!signal.aborted) {
+            await shareAsync(file.uri, { mimeType });
+        }
     } catch (error) {
-        await deleteDownloads();
-        throw error;
+        if (!signal.aborted) {
+            await deleteDownloads();
+            throw error;
+        }
     }
 }
 
+/** Also cancels a running download, whose share sheet would otherwise open after a deletion or for the next account. */
 async function deleteDownloads() {
+    downloadAbortController?.abort();
     deleteIfPresent(DOWNLOAD_DIRECTORY);
 }
 

@@ -1,6 +1,7 @@
 import { listFileUris } from '@waxmark/test/native/native-mocks.js';
 
 import Clipboard from '@react-native-clipboard/clipboard';
+import { waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -37,6 +38,30 @@ describe('sharing', () => {
     it('keeps only the latest download', async () => {
         await sharing.shareDownload({ ...DOWNLOAD, fileName: 'evidence.zip' });
         await sharing.shareDownload(DOWNLOAD);
+        expect(listFileUris(Paths.cache)).toEqual([expect.stringMatching(/\/report\.pdf$/)]);
+    });
+
+    it('does not share a download that was running at a sign-out or a deletion', async () => {
+        shareAsync.mockClear();
+        jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, destination) => {
+            await sharing.deleteDownloads();
+            return destination;
+        });
+        await sharing.shareDownload(DOWNLOAD);
+        expect(shareAsync).not.toHaveBeenCalled();
+    });
+
+    it('cancels a running download in favour of the next one', async () => {
+        const downloadSpy = jest
+            .spyOn(File, 'downloadFileAsync')
+            .mockClear()
+            .mockImplementationOnce(
+                (url, destination, { signal }) =>
+                    new Promise((resolve, reject) => signal.addEventListener('abort', reject)),
+            );
+        const firstDownload = sharing.shareDownload({ ...DOWNLOAD, fileName: 'evidence.zip' });
+        await waitFor(() => expect(downloadSpy).toHaveBeenCalled());
+        await Promise.all([firstDownload, sharing.shareDownload(DOWNLOAD)]);
         expect(listFileUris(Paths.cache)).toEqual([expect.stringMatching(/\/report\.pdf$/)]);
     });
 
