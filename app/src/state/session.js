@@ -89,7 +89,7 @@ export function createSession(context) {
     }
 
     async function signOut(account) {
-        await endSession(account);
+        await endSession(account, { shouldWipe: await hasDeletionSucceeded(account) });
         // Signing out works offline. The token is then gone from the phone, and expires on the server.
         createApi({ apiUrl, device, token: account.token })
             .signOut()
@@ -139,4 +139,17 @@ export function createSession(context) {
                 queryClient.clear();
             }),
     };
+}
+
+/** Returns whether a deletion of the account was requested here and took effect, although its reply was lost. */
+async function hasDeletionSucceeded({ api, localAccount }) {
+    if (!(await localAccount.isDeletionRequested())) {
+        return false;
+    }
+    try {
+        await api.getAccount();
+        return false;
+    } catch (error) {
+        return error.status === 401;
+    }
 }

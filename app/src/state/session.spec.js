@@ -134,6 +134,29 @@ describe('deleting the account', () => {
         expect(listStoredData()).toEqual([]);
     });
 
+    test('leaves nothing on the phone when its reply is lost and the user then signs out', async () => {
+        phone.device.setOnline(true);
+        await flushPromises();
+        phone.network.loseReplies(isAccountDeletion, 1);
+        await expect(app.authActions.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+
+        await app.authActions.signOut();
+
+        expect(listStoredData()).toEqual([]);
+    });
+
+    test('keeps the drafts when it never reached the server and the user then signs out', async () => {
+        phone.server.setMode('offline');
+        phone.device.setOnline(true);
+        await flushPromises();
+        await expect(app.authActions.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+        phone.server.setMode('normal');
+
+        await app.authActions.signOut();
+
+        expect([app.getSession().status, phone.device.documentFiles.size]).toEqual(['signed-out', 1]);
+    });
+
     test('keeps the drafts when it fails offline, even after a later 401', async () => {
         await expect(app.authActions.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
 
