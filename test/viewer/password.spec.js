@@ -37,6 +37,18 @@ test('an empty password costs no attempt', async () => {
     expect(await getFormError(page)).toBe('Wrong password. 4 attempts left.');
 });
 
+test.each([
+    [`${PASSWORD} `, 'space'],
+    [`\u200E${PASSWORD}`, 'invisible character'],
+    ['Sam’s flat', 'curly quote'],
+])('the wrong password %j is explained by its %s', async (password, expectedCause) => {
+    const page = await openProtectedRecord();
+
+    await submitPassword(page, password);
+
+    expect(await getFormError(page)).toContain(expectedCause);
+});
+
 test('a double tap costs one attempt', async () => {
     const page = await openProtectedRecord();
     const heldRoutes = [];

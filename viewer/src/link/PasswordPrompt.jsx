@@ -9,13 +9,20 @@ import { Message } from '../ui/Message.jsx';
 import { useTask } from '../ui/use-task.js';
 import { describeWrongPassword, LOCKED_TITLE } from './link-wording.js';
 
+// What a messenger or a keyboard adds to a password, and a masked field hides.
+const PASSWORD_HINTS = [
+    { pattern: /^\s|\s$/, text: 'It starts or ends with a space.' },
+    { pattern: /\p{Cf}/u, text: 'It has an invisible character, so type it instead of pasting it.' },
+    { pattern: /[‘’“”]/, text: 'It has a curly quote, which may need to be a straight one.' },
+];
+
 export function PasswordPrompt({ session, attemptsLeft }) {
     const inputRef = useRef(null);
     const [isRevealed, setIsRevealed] = useState(false);
-    const [isEmpty, setIsEmpty] = useState(false);
+    const [submittedPassword, setSubmittedPassword] = useState(null);
     const { status, runTask } = useTask();
     const isSubmitting = status === 'running';
-    const errorText = isSubmitting ? null : describePasswordError(isEmpty, attemptsLeft);
+    const errorText = isSubmitting ? null : describePasswordError(submittedPassword, attemptsLeft);
     useLayoutEffect(() => inputRef.current.focus(), []);
 
     async function handleSubmit(event) {
@@ -25,7 +32,7 @@ export function PasswordPrompt({ session, attemptsLeft }) {
         if (isSubmitting) {
             return;
         }
-        setIsEmpty(input.value === '');
+        setSubmittedPassword(input.value);
         if (input.value !== '') {
             await runTask(() => session.submitPassword(input.value));
         }
@@ -91,9 +98,13 @@ export function LockNotice({ session, lockedUntil }) {
     );
 }
 
-function describePasswordError(isEmpty, attemptsLeft) {
-    if (isEmpty) {
+function describePasswordError(submittedPassword, attemptsLeft) {
+    if (submittedPassword === '') {
         return 'Enter the password.';
     }
-    return attemptsLeft === undefined ? null : describeWrongPassword(attemptsLeft);
+    if (attemptsLeft === undefined) {
+        return null;
+    }
+    const hints = PASSWORD_HINTS.filter(({ pattern }) => submittedPassword?.match(pattern));
+    return [describeWrongPassword(attemptsLeft), ...hints.map(({ text }) => text)].join(' ');
 }

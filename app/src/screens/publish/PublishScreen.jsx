@@ -17,11 +17,15 @@ import { LabelSummary } from './LabelSummary.jsx';
 import { ProLinkOptions } from './ProLinkOptions.jsx';
 import { SealingProgress } from './SealingProgress.jsx';
 
+// Pasting can add these. The owner cannot see them in the masked field, and cannot change the password later.
+const OUTER_INVISIBLE_CHARACTERS = /^[\s\p{Cf}]+|[\s\p{Cf}]+$/gu;
+const trimmedPasswordSchema = z.preprocess((text) => text.replace(OUTER_INVISIBLE_CHARACTERS, ''), linkPasswordSchema);
+
 const FORM_SCHEMAS = {
     free: z.object({}),
     pro: z.discriminatedUnion('hasPassword', [
         z.object({ hasPassword: z.literal(false), permanent: z.boolean() }),
-        z.object({ hasPassword: z.literal(true), permanent: z.boolean(), password: linkPasswordSchema }),
+        z.object({ hasPassword: z.literal(true), permanent: z.boolean(), password: trimmedPasswordSchema }),
     ]),
 };
 

@@ -47,6 +47,16 @@ describe('the Publish sheet', () => {
         expect((await phone.fetchRecord()).status).toBe('draft');
     });
 
+    it('leaves out the spaces and invisible marks around a pasted password', async () => {
+        const phone = await openSheet({ tier: 'pro' });
+        await switchOn('Password');
+        await enterText('Link password', '\u200E blue door ');
+
+        await pressButton('Seal record');
+
+        expect(phone.server.database.records.get(phone.recordId).password).toBe('blue door');
+    });
+
     it('says why it waits when the connection drops', async () => {
         const phone = await openSheet();
 
