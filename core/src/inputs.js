@@ -64,15 +64,21 @@ const EMAIL_MESSAGE = 'Enter an e-mail address like you@example.com.';
 export const emailSchema = z
     .string(EMAIL_MESSAGE)
     .max(254, EMAIL_MESSAGE)
-    .overwrite(normalizeIdentifier)
+    .overwrite((text) => normalizeIdentifier(text).replaceAll('’', "'"))
     .toLowerCase()
+    .refine((text) => !/[\u0080-\uFFFF]/.test(text), 'Enter an address whose letters are all a to z, with no accents.')
     .regex(z.regexes.html5Email, EMAIL_MESSAGE)
     .regex(/@.+\..+/, EMAIL_MESSAGE);
+
+/** Number pads in Arabic and Persian type their own digits. Both Unicode ranges start at a multiple of 16. */
+function convertArabicDigits(text) {
+    return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16);
+}
 
 const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
 export const mailCodeSchema = z
     .string(CODE_MESSAGE)
-    .overwrite((text) => normalizeIdentifier(text).replace(/[\s-]/g, ''))
+    .overwrite((text) => convertArabicDigits(normalizeIdentifier(text)).replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, CODE_MESSAGE);
 
 export const hashSchema = z.string().toLowerCase().regex(HEX_256_PATTERN, 'A hash must be 64 hexadecimal digits.');

@@ -44,7 +44,15 @@ describe('credentials', () => {
         expect(emailSchema.safeParse(email).success).toBe(false);
     });
 
-    it.each(['012 345', '012-345\n', '０１２３４５'])('reads the code %j', (code) => {
+    it('reads a curly apostrophe in an address as a straight one', () => {
+        expect(emailSchema.parse('O’Brien@example.com')).toBe("o'brien@example.com");
+    });
+
+    it.each(['jörg@example.com', 'jo@müller.example'])('names the letters as the cause of refusing %j', (email) => {
+        expect(emailSchema.safeParse(email).error.issues[0].message).toContain('a to z');
+    });
+
+    it.each(['012 345', '012-345\n', '０１２３４５', '٠١٢٣٤٥', '۰۱۲۳۴۵'])('reads the code %j', (code) => {
         expect(mailCodeSchema.parse(code)).toBe('012345');
     });
 

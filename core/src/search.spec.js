@@ -9,6 +9,8 @@ describe('matchesSearch', () => {
         ['Tenant’s keys', "tenant's"],
         ['Hauptstraße 5', 'hauptstrasse'],
         ['ΟΔΟΣ Ερμού', 'οδός'],
+        ['Søren in Łódź', 'soren lodz'],
+        ['Flat 4B High Street', '"flat 4b", high st.'],
     ])('finds %j by %j', (title, query) => {
         expect(matchesSearch(title, query)).toBe(true);
     });
