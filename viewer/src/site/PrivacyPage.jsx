@@ -18,7 +18,7 @@ const RECIPIENT_DATA = [
     {
         name: 'Server log',
         content:
-            'For each request: its kind, time, duration and outcome. No IP address, link, password, title, note or e-mail address.',
+            'For each request: its kind, time, duration and outcome. A failure can also name the ID of an account or a record. No IP address, link, password, title, note or e-mail address.',
         retention: 'Kept for as long as this server’s operator keeps logs.',
     },
 ];
@@ -34,19 +34,31 @@ const OWNER_DATA = [
     {
         name: 'Records',
         content:
-            'Titles, notes, photos and recordings, with their times, fingerprints and previews, and a one-way hash of a link’s password. Drafts are stored on the server too, as are the times that it gives out while the camera or recorder is open.',
-        retention: `Kept until you delete them. A link closes after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro unless it is permanent. That deletes nothing.`,
+            'Titles, notes, photos and recordings, with their times, fingerprints and previews, and a one-way hash of a link’s password. Drafts are stored on the server too.',
+        retention: `Kept until you delete them. A link closes after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro. A permanent one closes ${LIMITS.pro.linkDays} days after Pro ends. Closing deletes nothing.`,
+    },
+    {
+        name: 'Capture times',
+        content: 'The times that the server gives out while your camera or recorder is open.',
+        retention: 'Kept for about a day. The time of an item that you capture stays with its record.',
+    },
+    {
+        name: 'On your phone',
+        content:
+            'Your sign-in, your drafts and their files, the titles and links of your latest records, and the last ZIP or PDF that you shared.',
+        retention:
+            'Signing out removes the sign-in and the ZIP or PDF. The rest stays, hidden from other accounts, for when you sign in again.',
     },
     {
         name: 'Attempt counts',
         content:
-            'Counts of sign-in attempts and mailed codes, filed under a scrambled form of your e-mail or IP address.',
+            'Counts of sign-in attempts, mailed codes, purchases and checks, filed under a scrambled form of your e-mail address, IP address or account ID.',
         retention: 'Kept for up to a day.',
     },
     {
         name: 'Crash reports',
         content:
-            'The kind of error and where in the app it happened, with your phone’s model and system version and an ID for the installation. Nothing from your records or account.',
+            'The kind of error and where in the app it happened, or the kind of call to the server that failed and why, with your phone’s model and system version and an ID for the installation. Nothing from your records or account.',
         retention: 'Sent to Google’s Firebase Crashlytics, and kept under its terms.',
     },
 ];
@@ -73,21 +85,24 @@ export function PrivacyPage() {
                 <p>
                     The app never asks for your location. It removes the location from an attached photo or video before
                     the file leaves your phone, and it sends no file names. We e-mail you only about your account and
-                    about links that are close to expiring.
+                    about links that are close to expiring, which we name by their titles.
                 </p>
 
                 <h2>Who can see a record</h2>
                 <p>
-                    Anyone who has its link, and its password if it has one. They are shown nothing about your account,
-                    but they can save a copy, and deleting the record doesn’t take that copy back. Records are not
-                    end-to-end encrypted: the people who run this server can read them, and can take a link down.
+                    Anyone who has its link, and its password if it has one. They are not shown your name or e-mail
+                    address, and can tell only whether you published on Free or Pro. They can save a copy, and deleting
+                    the record doesn’t take that copy back. Records are not end-to-end encrypted: the people who run
+                    this server can read them, and can take a link down.
                 </p>
 
                 <h2>Deleting</h2>
                 <p>
                     When you delete a record, its link stops working at once. Its files, text and view receipts are
                     removed within 24 hours. Deleting your account, in the app’s Settings, does that for all your
-                    records. If this server’s operator keeps backups, copies stay in them until they are replaced.
+                    records, and removes its data from that phone. Another phone where you signed in keeps its copy
+                    until you uninstall the app. If this server’s operator keeps backups, copies stay in them until they
+                    are replaced.
                 </p>
             </div>
         </SitePage>
