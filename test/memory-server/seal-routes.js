@@ -105,6 +105,9 @@ export const SEAL_ROUTES = {
 
     'POST /records/:id/check'({ database, user, id }) {
         const record = database.getRecord(user, id);
+        if (record.status === 'draft') {
+            throw new Refusal(409, 'not-published', 'This record is still a draft.');
+        }
         const { verdict, problems, sealed } = checkStoredRecord(database, record);
         const items = record.items
             .map((item, position) => ({

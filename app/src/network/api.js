@@ -15,7 +15,16 @@ const UPLOAD_ROUTE = '/uploads/:id';
 /** Returns one function per endpoint. `options` are those of createHttpClient. */
 export function createApi(options) {
     const client = createHttpClient(options);
-    const fetchJson = async (method, route, request) => (await client.sendRequest(method, route, request)).data;
+
+    /** A gateway can answer 200 by itself. The API's 200 always has a body, which holds `requiredField` if given. */
+    async function fetchJson(method, route, { requiredField, ...request } = {}) {
+        const response = await client.sendRequest(method, route, request);
+        const { status, data } = response;
+        if ((status === 200 && !data) || (requiredField && !data?.[requiredField])) {
+            throw new RequestError(response);
+        }
+        return data;
+    }
 
     return {
         resolveUrl: client.resolveUrl,
@@ -36,16 +45,16 @@ export function createApi(options) {
         submitPurchase: (proof) =>
             fetchJson('POST', '/billing/purchases', { data: { proof }, timeout: THIRD_PARTY_TIMEOUT_MS }),
 
-        getPublicKeys: () => fetchJson('GET', '/.well-known/waxmark-keys.json'),
+        getPublicKeys: () => fetchJson('GET', '/.well-known/waxmark-keys.json', { requiredField: 'keys' }),
         createTicket: (kind) => fetchJson('POST', '/tickets', { data: { kind } }),
 
         createRecord: (data) => fetchJson('POST', '/records', { data }),
         listRecords: (params) => fetchJson('GET', '/records', { params }),
-        getRecord: (id) => fetchJson('GET', '/records/:id', { id }),
+        getRecord: (id) => fetchJson('GET', '/records/:id', { id, requiredField: 'items' }),
         updateRecord: (id, data) => fetchJson('PATCH', '/records/:id', { id, data }),
         deleteRecord: (id) => fetchJson('DELETE', '/records/:id', { id }),
         publishRecord: (id, data) =>
-            fetchJson('POST', '/records/:id/publish', { id, data, timeout: HASHING_TIMEOUT_MS }),
+            fetchJson('POST', '/records/:id/publish', { id, data, timeout: HASHING_TIMEOUT_MS, requiredField: 'slug' }),
         checkRecord: (id) => fetchJson('POST', '/records/:id/check', { id, data: {}, timeout: HASHING_TIMEOUT_MS }),
         listReceipts: (id, params) => fetchJson('GET', '/records/:id/receipts', { id, params }),
 

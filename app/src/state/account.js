@@ -20,7 +20,7 @@ export async function connectAccount({ context, localAccount, token, onUserChang
     const recordsCache = await openRecordsCache({ accountId, api, queryClient, storage, signal });
     const shared = { api, device, draftStore, recordsCache, environmentStore };
     const draftSync = createDraftSync(shared);
-    const recordChecks = createRecordChecks(shared);
+    const recordChecks = createRecordChecks({ ...shared, draftSync, storage });
     const queue = startUploadQueue({ ...shared, draftSync, recordChecks, signal });
     const { publishDraft } = createPublishing({ ...shared, draftSync, recordChecks, queue, getTier });
     const { submitPendingProof, ...billingActions } = createPurchases({ api, billing, storage, device, setUser });

@@ -1,7 +1,7 @@
 import { hashText } from '../hashing.js';
 import { checkDocuments } from './check-documents.js';
 import { checkItemHashes, HASH_MISSING } from './check-record.js';
-import { decideVerdict, pickWorseVerdict } from './verdict.js';
+import { decideVerdict, isVerdict, pickWorseVerdict } from './verdict.js';
 
 /**
  * Checks the server's `reply` to an open against `slug`, for the viewer, the app and the terminal verifier.
@@ -9,20 +9,23 @@ import { decideVerdict, pickWorseVerdict } from './verdict.js';
  * Returns `{ verdict, problems, sealed, items }`, with the worse of the server's verdict and the local one. `items`
  * has one entry per sealed position: the sealed fields plus `problem` (a code or null), `text`, `url` and
  * `previewUrl`. An item with a `problem` has no content. Pass the result to applyItemHashes as files are hashed.
+ *
+ * `sealed` is null and `items` is empty unless the documents pass steps 1 to 5.
  */
 export function checkOpenReply({ slug, reply, trustedKeys }) {
-    const { problems, sealed } = checkDocuments({ slug, seal: reply.seal, trustedKeys });
-    const documentResult = {
-        verdict: pickWorseVerdict(reply.verdict, decideVerdict(problems)),
-        problems,
-        sealed,
-        items: sealed ? sealed.items.map((sealedItem) => attachContent(sealedItem, reply.items ?? [])) : [],
-    };
-    if (!sealed) {
-        return documentResult;
+    // A body without a verdict, such as a gateway's own message, is not the server's reply and accuses nobody.
+    if (!isVerdict(reply?.verdict)) {
+        return { verdict: 'unverifiable', problems: [], sealed: null, items: [] };
     }
-    const localProblems = documentResult.items.map((item) => checkContent(item, reply.verdict)).filter(Boolean);
-    return [...(reply.problems ?? []), ...localProblems].reduce(addProblem, documentResult);
+    const { problems, sealed } = checkDocuments({ slug, seal: reply.seal, trustedKeys });
+    const verdict = pickWorseVerdict(reply.verdict, decideVerdict(problems));
+    // This includes `unknown-key`: anybody can sign labels and times with a key of their own.
+    if (problems.length > 0) {
+        return { verdict, problems, sealed: null, items: [] };
+    }
+    const items = sealed.items.map((sealedItem) => attachContent(sealedItem, reply.items ?? []));
+    const localProblems = items.map((item) => checkContent(item, reply.verdict)).filter(Boolean);
+    return [...(reply.problems ?? []), ...localProblems].reduce(addProblem, { verdict, problems, sealed, items });
 }
 
 /** Returns `result` updated with the `hashes` (see checkItemHashes) computed locally for the item at `position`. */

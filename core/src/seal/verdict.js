@@ -1,6 +1,10 @@
 const UNVERIFIABLE_CODES = ['unknown-format', 'unknown-key', 'unreadable'];
 const VERDICTS_BY_SEVERITY = ['sealed', 'unverifiable', 'tampered'];
 
+export function isVerdict(value) {
+    return VERDICTS_BY_SEVERITY.includes(value);
+}
+
 /** Returns the more severe of two verdicts. A value that is not a verdict counts as `unverifiable`. */
 export function pickWorseVerdict(firstVerdict, secondVerdict) {
     return VERDICTS_BY_SEVERITY[Math.max(getSeverity(firstVerdict), getSeverity(secondVerdict))];
@@ -14,5 +18,5 @@ export function decideVerdict(problems) {
 }
 
 function getSeverity(verdict) {
-    return VERDICTS_BY_SEVERITY.indexOf(VERDICTS_BY_SEVERITY.includes(verdict) ? verdict : 'unverifiable');
+    return VERDICTS_BY_SEVERITY.indexOf(isVerdict(verdict) ? verdict : 'unverifiable');
 }

@@ -99,7 +99,7 @@ export function createPublishing(dependencies) {
         await draftStore.saveIfPossible();
         const verdict = await verdictPromise;
         queue.resetBackoff();
-        return { ...reply, verdict };
+        return { ...reply, sealHash, verdict };
     }
 
     return { publishDraft };

@@ -151,3 +151,9 @@ test('a file damaged on the server is sent again from the phone by Retry, and ke
     expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'sealed' });
     expect(getServerRecord().items[0].origin).toBe('live');
 });
+
+test('a gateway’s own 200 is not taken for a published record', async () => {
+    phone.network.interceptMatching(isPublishRequest, () => ({ status: 200, headers: {}, body: '' }));
+
+    await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
+});

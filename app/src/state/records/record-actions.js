@@ -40,6 +40,7 @@ export function createRecordActions({ api, device, draftStore, recordsCache, rec
         await api.deleteRecord(recordId).catch(ignoreNotFound);
         await recordsCache.removeRecord(recordId);
         await draftStore.wipeDraft(recordId);
+        await recordChecks.removeFingerprint(recordId);
         await device.sharing.deleteDownloads();
     }
 

@@ -7,8 +7,18 @@ export const CHECK_INCONCLUSIVE = {
     message: 'The record couldn’t be checked just now. Try again.',
 };
 
+const FINGERPRINT_MISMATCH = { verdict: 'tampered', problems: [{ code: 'seal-mismatch' }], sealed: null, items: [] };
+
+/** The refusals of a check by a server that does not have the record as published, for example after a restore. */
+const UNPUBLISHED_CODES = ['not-found', 'not-published'];
+
+/** The row that keeps the fingerprint of a record whose files have left the phone. */
+function getFingerprintRowName(recordId) {
+    return `fingerprints/${recordId}`;
+}
+
 /** Returns the owner's check of a published record. A `sealed` verdict is the only thing that releases its files. */
-export function createRecordChecks({ api, draftStore, recordsCache }) {
+export function createRecordChecks({ api, draftStore, draftSync, recordsCache, storage }) {
     // Records whose check is running, or ended as `tampered`. The queue does not check these again in this launch.
     const skippedRecordIds = new Set();
 
@@ -22,14 +32,34 @@ export function createRecordChecks({ api, draftStore, recordsCache }) {
         );
     }
 
-    async function compareWithLocalDraft(recordId, result) {
-        if (!result.sealed || !draftStore.getDraft(recordId)?.publication) {
+    /** The link comes from the server, so without this a record replaced together with its link would pass. */
+    async function matchesSavedFingerprint(recordId, sealed) {
+        const savedSealHash = await storage.readRow(getFingerprintRowName(recordId));
+        return savedSealHash === null || savedSealHash === sealed.sealHash;
+    }
+
+    /** Never rejects: on a full disk, releasing the record's files is what frees space. */
+    function saveFingerprint(recordId, sealHash) {
+        return storage.writeRows([[getFingerprintRowName(recordId), sealHash]]).catch(() => {});
+    }
+
+    /** Never rejects: a deletion must succeed on a full disk. */
+    function removeFingerprint(recordId) {
+        return storage.removeRows([getFingerprintRowName(recordId)]).catch(() => {});
+    }
+
+    async function compareWithLocalHashes(recordId, result) {
+        if (!result.sealed) {
             return result;
         }
+        if (!draftStore.getDraft(recordId)?.publication) {
+            return (await matchesSavedFingerprint(recordId, result.sealed)) ? result : FINGERPRINT_MISMATCH;
+        }
         if (!matchesLocalDraft(recordId, result.sealed)) {
-            return { verdict: 'tampered', problems: [{ code: 'seal-mismatch' }], sealed: null, items: [] };
+            return FINGERPRINT_MISMATCH;
         }
         if (result.verdict === 'sealed') {
+            await saveFingerprint(recordId, result.sealed.sealHash);
             await draftStore.wipeDraft(recordId);
         }
         return result;
@@ -38,11 +68,12 @@ export function createRecordChecks({ api, draftStore, recordsCache }) {
     async function fetchResult(recordId, url) {
         const [reply, { keys }] = await Promise.all([api.checkRecord(recordId), api.getPublicKeys()]);
         const linkResult = checkOpenReply({ slug: parseLink(url)?.slug, reply, trustedKeys: keys });
-        const result = await compareWithLocalDraft(recordId, linkResult);
+        const result = await compareWithLocalHashes(recordId, linkResult);
         const buildSource = (address) => address && { uri: api.resolveUrl(address) };
         const downloads = result.verdict === 'sealed' ? reply.downloads : null;
         return {
             ...result,
+            url,
             checkedAt: reply.checkedAt,
             downloads: downloads && { zip: api.resolveUrl(downloads.zip), pdf: api.resolveUrl(downloads.pdf) },
             items: result.items.map((item) => ({
@@ -74,11 +105,12 @@ export function createRecordChecks({ api, draftStore, recordsCache }) {
                 throw new AppError(CHECK_INCONCLUSIVE);
             }
         } catch (error) {
-            if (error.code !== 'not-found') {
+            if (!UNPUBLISHED_CODES.includes(error.code)) {
                 throw error;
             }
-            await recordsCache.removeRecord(id);
-            await draftStore.wipeDraft(id);
+            // The phone may hold the only copy, so the record becomes a draft again and is merged like any other.
+            draftSync.markDraftStale(id);
+            draftStore.updateDraft(id, { publication: null });
         }
     }
 
@@ -90,5 +122,5 @@ export function createRecordChecks({ api, draftStore, recordsCache }) {
             .map((draft) => ({ key: draft.id, run: () => runCheckTask(draft) }));
     }
 
-    return { checkRecord, listCheckTasks };
+    return { checkRecord, listCheckTasks, removeFingerprint };
 }
