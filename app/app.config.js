@@ -23,6 +23,7 @@ export default function buildAppConfig({ projectRoot }) {
     }
     const applicationId = process.env.APPLICATION_ID || 'com.example.waxmark';
     const firebaseFiles = findFirebaseFiles(projectRoot);
+    const hasFirebase = Boolean(firebaseFiles.android || firebaseFiles.ios);
 
     return {
         name: 'Waxmark',
@@ -53,7 +54,9 @@ export default function buildAppConfig({ projectRoot }) {
             // Its backup rules also keep files, drafts and the token out of Android's device-to-device transfer.
             ['expo-secure-store', { faceIDPermission: false }],
             './plugins/with-async-storage-size.cjs',
-            ...listFirebasePlugins(firebaseFiles),
+            './plugins/with-left-to-right-layout.cjs',
+            ['expo-build-properties', { ios: buildIosProperties({ hasFirebase }) }],
+            ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
         ],
         extra: { hasFirebase: { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) } },
     };
@@ -68,14 +71,11 @@ function buildSplashOptions() {
     };
 }
 
-function listFirebasePlugins(firebaseFiles) {
-    if (!firebaseFiles.android && !firebaseFiles.ios) {
-        return [];
-    }
-    return [
-        '@react-native-firebase/app',
-        '@react-native-firebase/crashlytics',
+function buildIosProperties({ hasFirebase }) {
+    return {
+        // An app that is built with the iOS 27 SDK crashes at launch unless it adopts the scene life cycle.
+        enableSceneSupport: true,
         // Firebase's iOS SDK comes through Swift Package Manager, which needs dynamic frameworks.
-        ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-    ];
+        useFrameworks: hasFirebase ? 'dynamic' : undefined,
+    };
 }

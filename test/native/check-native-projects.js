@@ -40,10 +40,13 @@ export async function checkNativeProjects(directory, { hasFirebase }) {
         'Android has room for large drafts': gradleProperties.includes('AsyncStorage_db_size_in_MB='),
         'Android backup is off': manifest.includes('android:allowBackup="false"'),
         'Android device transfer is restricted': manifest.includes('@xml/secure_store_data_extraction_rules'),
+        'Android does not mirror the layout': manifest.includes('android:supportsRtl="false"'),
         'Android accepts Google’s redirect': manifest.includes(`android:scheme="${BUILD_ENVIRONMENT.APPLICATION_ID}"`),
         'Android links Firebase exactly when configured':
             libraries.android.includes(CRASHLYTICS_PACKAGE) === hasFirebase,
         'Android starts Firebase exactly when configured': buildGradle.includes('firebase.crashlytics') === hasFirebase,
+        'iOS adopts the scene life cycle':
+            infoPlist.includes('UIApplicationSceneManifest') && appDelegate.includes('ExpoReactNativeFactoryProvider'),
         'iOS links Firebase exactly when configured': libraries.ios.includes(CRASHLYTICS_PACKAGE) === hasFirebase,
         'iOS starts Firebase exactly when configured': appDelegate.includes('FirebaseApp.configure()') === hasFirebase,
     };
