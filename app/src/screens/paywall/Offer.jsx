@@ -5,6 +5,7 @@ import { LoadErrorNotice } from '../../ui/LoadError.jsx';
 import { Notice } from '../../ui/Notice.jsx';
 import { Spinner } from '../../ui/Spinner.jsx';
 import { PurchaseForm } from './PurchaseForm.jsx';
+import { ReopeningNotice } from './ReopeningNotice.jsx';
 
 /** Offers the plans only once it can also name the expired links that a purchase would open again. */
 export function Offer() {
@@ -30,19 +31,10 @@ export function Offer() {
     }
     return (
         <>
-            {reopening.records.length > 0 && <Notice tone="warning" message={describeReopening(reopening.records)} />}
+            {reopening.records.length > 0 && <ReopeningNotice records={reopening.records} />}
             <PurchaseForm plans={catalog.plans} />
         </>
     );
-}
-
-function describeReopening(records) {
-    const subject = records.length === 1 ? 'this expired link' : `these ${records.length} expired links`;
-    return [
-        `With Pro, ${subject} will open again:`,
-        ...records.map((record) => `•  ${record.title}`),
-        'To keep a link closed, delete its record first.',
-    ].join('\n');
 }
 
 const styles = StyleSheet.create({
