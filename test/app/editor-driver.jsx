@@ -9,7 +9,8 @@ import { createTestPhone } from './test-phone.js';
 /**
  * Renders the whole app on fake timers, with the Editor open on a draft that has `items` (see createOtherPhone).
  * `beforeOpen(phone, draft)` runs while Records is still on screen.
- * Returns the test phone with `recordId`, `fetchRecord`, `setAppState`, `setOnline` and `pressHardwareBack`.
+ * Returns the test phone with `recordId`, `fetchRecord`, `setAppState`, `setOnline`, `pressHardwareBack` and
+ * `restartApp`, which opens the draft again.
  */
 export async function openEditor({ tier = 'free', items = [], beforeOpen } = {}) {
     jest.useFakeTimers();
@@ -42,8 +43,16 @@ export async function openEditor({ tier = 'free', items = [], beforeOpen } = {})
         await advanceTime();
     }
 
+    async function restartApp() {
+        screen.unmount();
+        render(<App {...phone.props} />);
+        await advanceTime(1);
+        fireEvent.press(screen.getByText(draft.title));
+        await advanceTime();
+    }
+
     const fetchRecord = () => phone.otherPhone.sendRequest('GET', `/records/${draft.id}`);
-    return { ...phone, recordId: draft.id, fetchRecord, setAppState, setOnline, pressHardwareBack };
+    return { ...phone, recordId: draft.id, fetchRecord, setAppState, setOnline, pressHardwareBack, restartApp };
 }
 
 /** Advances the fake timers by `seconds`, and then lets the effects that this triggered finish. */

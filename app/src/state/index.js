@@ -11,7 +11,9 @@ export {
     useDraft,
     useDraftActions,
     useDraftItem,
+    useHasQueuedUploads,
     usePublishReadiness,
+    useUnsavedNote,
     useUploadProgress,
     useWaitingUploadCount,
 } from './hooks/draft-hooks.js';

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { countCodePoints, TEXT_LIMITS } from '@waxmark/core';
 import { noteSchema } from '@waxmark/core/inputs';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { useDraftActions, useDraftItem } from '../../state/index.js';
+import { useDraftActions, useDraftItem, useUnsavedNote } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
 import { FormField } from '../../ui/FormField.jsx';
 import { Header } from '../../ui/Header.jsx';
@@ -21,19 +21,28 @@ const resolver = zodResolver(z.object({ text: noteSchema }));
 export function NoteScreen({ navigation, route }) {
     const { recordId, itemId } = route.params;
     const note = useDraftItem(itemId);
-    const { addNote, editNote } = useDraftActions();
+    const [savedText] = useState(note?.text ?? '');
+    const unsavedNote = useUnsavedNote(recordId);
+    const { addNote, editNote, setUnsavedNote } = useDraftActions();
     const { control, handleSubmit, setError, formState } = useForm({
         resolver,
-        defaultValues: { text: note?.text ?? '' },
+        defaultValues: { text: unsavedNote?.text ?? savedText },
     });
-    const { isDirty, isSubmitting, isSubmitSuccessful } = formState;
-    const length = countCodePoints(useWatch({ control, name: 'text' }));
+    const { isSubmitting, isSubmitSuccessful } = formState;
+    const typedText = useWatch({ control, name: 'text' });
+    const length = countCodePoints(typedText);
+    const hasUnsavedText = typedText !== savedText && !isSubmitSuccessful;
 
-    useUnsavedTextGuard(isDirty && !isSubmitSuccessful, {
+    useEffect(() => {
+        setUnsavedNote(recordId, hasUnsavedText ? { itemId, text: typedText } : null);
+    }, [setUnsavedNote, recordId, itemId, hasUnsavedText, typedText]);
+
+    const discardQuestion = {
         title: note ? 'Discard your changes?' : 'Discard this note?',
         message: 'What you typed hasn’t been saved.',
         confirmLabel: 'Discard',
-    });
+    };
+    useUnsavedTextGuard(hasUnsavedText, discardQuestion, () => setUnsavedNote(recordId, null));
 
     useEffect(() => {
         if (isSubmitSuccessful) {

@@ -69,3 +69,56 @@ describe('the Note screen', () => {
         expect(screen.getByLabelText('Note')).toHaveDisplayValue('Keys left with the agent.');
     });
 });
+
+describe('after the app is killed', () => {
+    it('a note that was being typed opens again with its text', async () => {
+        const phone = await typeNote('Damp patch behind the');
+
+        await phone.restartApp();
+
+        expect(screen.getByLabelText('Note')).toHaveDisplayValue('Damp patch behind the');
+    });
+
+    it('restored text is not discarded without a question', async () => {
+        const phone = await typeNote('Damp patch behind the');
+        await phone.restartApp();
+
+        await pressButton('Close');
+
+        expect(screen.getByText('Discard this note?')).toBeOnTheScreen();
+    });
+
+    it('a restored edit replaces its own note', async () => {
+        const phone = await openEditor({ items: [{ text: 'Meter: 48213' }] });
+        await pressButton(/^Item 1, Note/);
+        await enterText('Note', 'Meter: 48231');
+        await phone.restartApp();
+
+        await pressButton('Save note');
+        await advanceTime(1);
+
+        expect((await phone.fetchRecord()).items).toMatchObject([{ text: 'Meter: 48231' }]);
+    });
+
+    it.each([
+        { outcome: 'saved', buttonNames: ['Save note'] },
+        { outcome: 'discarded', buttonNames: ['Close', 'Discard'] },
+    ])('a note that was $outcome does not open again', async ({ buttonNames }) => {
+        const phone = await typeNote('Keys left with the agent.');
+        for (const buttonName of buttonNames) {
+            await pressButton(buttonName);
+        }
+
+        await phone.restartApp();
+
+        expect(screen.queryByText('Save note')).toBeNull();
+    });
+
+    it('a 3 MB paste is truncated, so that Android can still read the draft’s row', async () => {
+        const phone = await typeNote('x'.repeat(3_000_000));
+
+        await phone.restartApp();
+
+        expect(screen.getByLabelText('Note').props.value.length).toBe(100_000);
+    });
+});

@@ -2,12 +2,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 
 import { useDialogs } from '../../ui/DialogHost.jsx';
 
-/** While `hasUnsavedText`, asks before any button or gesture closes the screen. `question` has the dialog's texts. */
-export function useUnsavedTextGuard(hasUnsavedText, question) {
+/**
+ * While `hasUnsavedText`, asks before any button or gesture closes the screen. `question` has the dialog's texts.
+ * `onDiscard` is called if the user confirms.
+ */
+export function useUnsavedTextGuard(hasUnsavedText, question, onDiscard) {
     const navigation = useNavigation();
     const { showConfirmation } = useDialogs();
     usePreventRemove(hasUnsavedText, async ({ data }) => {
         if (await showConfirmation({ cancelLabel: 'Keep editing', isDestructive: true, ...question })) {
+            onDiscard?.();
             navigation.dispatch(data.action);
         }
     });

@@ -5,6 +5,9 @@ import { AppError } from '../../app-error.js';
 import { buildDraft, buildItem, isDraftEditable, isItemOnServer } from './draft-model.js';
 import { DRAFT_NOT_FOUND, DRAFT_PUBLISHED } from './failures.js';
 
+/** Far above a note's limit, and low enough that no paste takes the draft's row past Android's 2 MB. */
+const MAX_UNSAVED_NOTE_LENGTH = 100_000;
+
 /** Returns the draft `recordId`, or throws if it is published or gone. */
 export function getEditableDraft(draftStore, recordId) {
     const draft = draftStore.getDraft(recordId);
@@ -79,6 +82,13 @@ export function createDraftEditing({ draftStore, device, getTier }) {
         await draftStore.save();
     }
 
+    /** Stores the Note screen's `{ itemId, text }` on the phone alone, so that it survives a kill. Null clears it. */
+    async function setUnsavedNote(recordId, note) {
+        const unsavedNote = note && { ...note, text: note.text.slice(0, MAX_UNSAVED_NOTE_LENGTH) };
+        draftStore.updateDraft(recordId, { unsavedNote });
+        await draftStore.saveIfPossible();
+    }
+
     async function moveItem(itemId, toIndex) {
         const draft = getEditableDraft(draftStore, draftStore.getItem(itemId)?.recordId);
         const itemIds = draft.itemIds.filter((id) => id !== itemId);
@@ -113,7 +123,7 @@ export function createDraftEditing({ draftStore, device, getTier }) {
 
     async function discardDraftIfEmpty(recordId) {
         const draft = draftStore.getDraft(recordId);
-        if (isDraftEditable(draft) && draft.title === '' && draft.itemIds.length === 0) {
+        if (isDraftEditable(draft) && draft.title === '' && draft.itemIds.length === 0 && !draft.unsavedNote) {
             draftStore.updateDraft(recordId, { isDiscarded: true, isDiscardedOnlyIfEmpty: true });
             await draftStore.saveIfPossible();
         }
@@ -126,6 +136,7 @@ export function createDraftEditing({ draftStore, device, getTier }) {
         addItem,
         addNote,
         editNote,
+        setUnsavedNote,
         moveItem,
         removeItem,
         discardDraft,

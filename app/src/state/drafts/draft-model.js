@@ -10,6 +10,8 @@ export function buildDraft(fields) {
         removedItemIds: [],
         // Removals that the server has confirmed. A delayed request can still create such an item afterwards.
         deletedItemIds: [],
+        // `{ itemId, text }` while the Note screen has unsaved text. `itemId` is absent for a new note.
+        unsavedNote: null,
         isOnServer: false,
         hasUnsentTitle: false,
         hasUnsentOrder: false,

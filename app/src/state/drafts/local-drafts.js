@@ -26,7 +26,7 @@ export async function openLocalDrafts({ accountId, storage, device, getTier }) {
         await draftStore.saveIfPossible();
     }
 
-    const { createDraft, setTitle, addNote, editNote, moveItem, removeItem, discardDraft } = editing;
+    const { createDraft, setTitle, addNote, editNote, setUnsavedNote, moveItem, removeItem, discardDraft } = editing;
     return {
         draftStore,
         actions: {
@@ -34,6 +34,7 @@ export async function openLocalDrafts({ accountId, storage, device, getTier }) {
             setTitle,
             addNote,
             editNote,
+            setUnsavedNote,
             moveItem,
             removeItem,
             retryItem,

@@ -31,15 +31,15 @@ export function mergeServerDraft({ draft, items, record }) {
     return { drafts: [mergedDraft], items: [...mergedItems, ...removal.items], droppedIds: removal.droppedIds };
 }
 
-/** Returns the changes for a `draft` that the server no longer has. It stays while this phone holds any of its items. */
+/** Returns the changes for a `draft` that the server no longer has. It stays while this phone holds any content. */
 export function mergeMissingRecord({ draft, items }) {
-    if (!items.some(hasLocalContent)) {
+    if (!items.some(hasLocalContent) && !draft.unsavedNote) {
         return { droppedIds: [draft.id, ...draft.itemIds] };
     }
     const removal = markRemovedOnServer(items);
     const itemIds = draft.itemIds.filter((id) => !removal.droppedIds.includes(id));
-    const { id, title, createdAt } = draft;
-    return { ...removal, drafts: [buildDraft({ id, title, createdAt, itemIds, hasUnsentOrder: true })] };
+    const { id, title, createdAt, unsavedNote } = draft;
+    return { ...removal, drafts: [buildDraft({ id, title, createdAt, unsavedNote, itemIds, hasUnsentOrder: true })] };
 }
 
 /**

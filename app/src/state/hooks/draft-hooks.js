@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { SECOND_MS } from '@waxmark/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import {
     hasLocalContent,
     isDraftEditable,
     isItemDone,
+    isItemWaiting,
     isWaitingForOtherDevice,
     selectDraftItems,
 } from '../drafts/draft-model.js';
@@ -72,6 +73,13 @@ export function useDraftItem(itemId) {
     );
 }
 
+/** Returns the draft's `unsavedNote` as it was when the caller mounted, or null. */
+export function useUnsavedNote(recordId) {
+    const draft = useAccount().draftStore.getDraft(recordId);
+    const [unsavedNote] = useState(isDraftEditable(draft) ? draft.unsavedNote : null);
+    return unsavedNote;
+}
+
 /** Returns the uploaded fraction of the item's file, from 0 to 1. */
 export function useUploadProgress(itemId) {
     return useStore(useAccount().queue.transfers.progressStore, (fractions) => fractions[itemId] ?? 0);
@@ -90,9 +98,16 @@ export function usePublishReadiness(recordId) {
 
 /** Returns how many items exist only on this phone so far. */
 export function useWaitingUploadCount() {
-    return useStore(useAccount().draftStore.store, (state) => {
-        const drafts = Object.values(state.drafts).filter(isDraftEditable);
-        const items = drafts.flatMap((draft) => selectDraftItems(state, draft.id));
-        return items.filter((item) => hasLocalContent(item) && !isItemDone(item)).length;
-    });
+    return useStore(useAccount().draftStore.store, (state) => selectUnsentItems(state).length);
+}
+
+/** Returns whether the queue has an item to send. A failed item waits for the user, so it does not count. */
+export function useHasQueuedUploads() {
+    return useStore(useAccount().draftStore.store, (state) => selectUnsentItems(state).some(isItemWaiting));
+}
+
+function selectUnsentItems(state) {
+    const drafts = Object.values(state.drafts).filter(isDraftEditable);
+    const items = drafts.flatMap((draft) => selectDraftItems(state, draft.id));
+    return items.filter((item) => hasLocalContent(item) && !isItemDone(item));
 }
