@@ -51,7 +51,7 @@ describe('a draft on a bad connection', () => {
         await getItemRow(page, 1, 'Uploading [1-9]').waitFor();
         await takePhoto(page);
         await getItemRow(page, 2, 'CAPTURED LIVE').waitFor();
-        expect(await readText(page.getByRole('status'))).toBe('Waiting for 2 uploads to finish.');
+        expect(await readText(page.getByRole('status'))).toBe('Waiting for 2 uploads. Keep the app open.');
 
         await page.reload();
         await restoreSpeed();

@@ -11,6 +11,7 @@ import { RecordDetailScreen } from '../screens/record-detail/RecordDetailScreen.
 import { useSession } from '../state/index.js';
 import { DialogHost } from '../ui/DialogHost.jsx';
 import { TabNavigator } from './TabNavigator.jsx';
+import { UploadWakeLock } from './UploadWakeLock.jsx';
 import { useNavigationTheme } from './use-navigation-theme.js';
 
 const SIGNED_OUT_ROUTES = [
@@ -43,6 +44,7 @@ export function RootNavigator({ onReady }) {
                     <Stack.Screen key={route.name} {...route} />
                 ))}
             </Stack.Navigator>
+            {status === 'signed-in' && <UploadWakeLock />}
         </NavigationContainer>
     );
 }

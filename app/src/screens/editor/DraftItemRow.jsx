@@ -20,7 +20,7 @@ const STATUS_TEXTS = {
     failed: 'Upload failed',
 };
 
-const UNCLAIMED_TEXT = `Reconnect within ${formatDurationInWords(TICKET_LIFETIME_MS / SECOND_MS)} of the capture to keep its time.`;
+const UNCLAIMED_TEXT = `Reconnect within ${formatDurationInWords(TICKET_LIFETIME_MS / SECOND_MS)} of the capture, with the app open, to keep its time.`;
 
 /** Subscribes to its own item and progress, so that an upload re-renders this row alone. */
 export const DraftItemRow = memo(function DraftItemRow({ itemId, index, isLast, actions, move }) {

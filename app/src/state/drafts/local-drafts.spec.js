@@ -49,7 +49,7 @@ describe('on Free', () => {
 
         phone.server.setMode('offline');
         await app.attachFiles(recordId, [{}, {}]);
-        expect(getReason()).toBe('Waiting for 2 uploads to finish.');
+        expect(getReason()).toBe('Waiting for 2 uploads. Keep the app open.');
 
         phone.server.setMode('normal');
         await advanceTime(MINUTE_MS);

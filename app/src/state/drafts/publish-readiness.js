@@ -43,7 +43,8 @@ function findBlocker({ title, items, tier, isOnline }) {
     }
     const waitingCount = items.filter((item) => !isItemDone(item)).length;
     if (waitingCount > 0) {
-        return { code: 'uploads-incomplete', message: `Waiting for ${formatCount(waitingCount, 'upload')} to finish.` };
+        const message = `Waiting for ${formatCount(waitingCount, 'upload')}. Keep the app open.`;
+        return { code: 'uploads-incomplete', message };
     }
     return title ? null : { code: 'title-required', message: 'Add a title to publish.' };
 }
