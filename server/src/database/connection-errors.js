@@ -8,8 +8,9 @@ const SOCKET_ERROR_CODES = [
     'EHOSTUNREACH',
 ];
 
-// SQLSTATE classes 08 (connection exception), 53 (insufficient resources) and 57 (operator intervention).
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)[0-9A-Z]{3}$/;
+// SQLSTATE classes 08 (connection exception), 53 (insufficient resources) and 57 (operator intervention), and the
+// code 25P03 (idle-in-transaction timeout).
+const UNAVAILABLE_SQLSTATE = /^((08|53|57)[0-9A-Z]{3}|25P03)$/;
 
 // node-postgres and TypeORM raise these without a code.
 const DRIVER_MESSAGES =

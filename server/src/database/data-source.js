@@ -4,35 +4,40 @@ import { SECOND_MS } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
 import { StartupError } from '../startup-error.js';
+import { POOL_TIMEOUT_OPTIONS } from './connection-timeouts.js';
 import { migrateDatabase } from './migrate.js';
 
 /** Connects to PostgreSQL, runs pending migrations, and returns the DataSource. See migrateDatabase for `role`. */
 export async function openDatabase({ databaseUrl, role, logger }) {
-    const dataSource = new DataSource({
+    const options = {
         type: 'postgres',
         url: databaseUrl,
-        entities: [path.join(import.meta.dirname, 'schemas', '*.schema.js')],
-        migrations: [path.join(import.meta.dirname, 'migrations', '*.js')],
         parseInt8: true,
         installExtensions: false,
         poolSize: 10,
         connectTimeoutMS: 10 * SECOND_MS,
-        // Without TCP keep-alive, a query on a connection that vanished without a reset would wait forever.
-        extra: { keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND_MS },
         poolErrorHandler: (error) => logger.warn({ err: error }, 'idle database connection failed'),
+    };
+    // A migration can take any time, so it runs on a connection without timeouts.
+    const migrationDataSource = await connectDataSource({
+        ...options,
+        migrations: [path.join(import.meta.dirname, 'migrations', '*.js')],
     });
+    await migrateDatabase(migrationDataSource, role).finally(() => migrationDataSource.destroy());
+
+    return connectDataSource({
+        ...options,
+        entities: [path.join(import.meta.dirname, 'schemas', '*.schema.js')],
+        extra: POOL_TIMEOUT_OPTIONS,
+    });
+}
+
+async function connectDataSource(options) {
     try {
-        await dataSource.initialize();
+        return await new DataSource(options).initialize();
     } catch (error) {
         throw new DatabaseUnreachableError(error);
     }
-    try {
-        await migrateDatabase(dataSource, role);
-    } catch (error) {
-        await dataSource.destroy();
-        throw error;
-    }
-    return dataSource;
 }
 
 export class DatabaseUnreachableError extends StartupError {

@@ -5,6 +5,7 @@ import { Mutex } from 'async-mutex';
 import { DataSource } from 'typeorm';
 
 import { LOGGER } from '../injection-tokens.js';
+import { runWithJobLock } from './job-lock.js';
 
 export const JOB_INTERVAL_NAME = 'jobs';
 
@@ -16,16 +17,16 @@ export const JOB_INTERVAL_NAME = 'jobs';
 @Dependencies(DataSource, LOGGER)
 export class JobRunnerService {
     #jobs = new Map();
-    #shutdownController = new AbortController();
+    #isShutDown = false;
 
     constructor(dataSource, logger) {
         this.dataSource = dataSource;
         this.logger = logger;
     }
 
-    /** `run` receives `{ signal }`, which aborts at shutdown so that a long job can stop between units of work. */
+    /** `run` receives `{ signal }`, which aborts at shutdown or if the lock is lost, so that a long job can stop early. */
     registerJob(name, run) {
-        this.#jobs.set(name, { name, run, mutex: new Mutex(), queuedRun: null });
+        this.#jobs.set(name, { name, run, mutex: new Mutex(), queuedRun: null, abortController: null });
     }
 
     /** Resolves after a run of the job that began after this call. Never rejects: a failure is logged. */
@@ -47,23 +48,20 @@ export class JobRunnerService {
     }
 
     async beforeApplicationShutdown() {
-        this.#shutdownController.abort();
+        this.#isShutDown = true;
+        this.#jobs.forEach((job) => job.abortController?.abort());
         await Promise.all([...this.#jobs.values()].map((job) => job.mutex.waitForUnlock()));
     }
 
-    async #runWithLock({ name, run }) {
-        const { signal } = this.#shutdownController;
-        if (signal.aborted) {
+    async #runWithLock(job) {
+        if (this.#isShutDown) {
             return;
         }
+        job.abortController = new AbortController();
         try {
-            // The transaction only holds the lock, which PostgreSQL also releases if this server is killed.
-            await this.dataSource.transaction(async (manager) => {
-                await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`job:${name}`]);
-                await run({ signal });
-            });
+            await runWithJobLock(this.dataSource, job);
         } catch (error) {
-            this.logger.error({ err: error, job: name }, 'job failed');
+            this.logger.error({ err: error, job: job.name }, 'job failed');
         }
     }
 }

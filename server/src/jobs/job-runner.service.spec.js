@@ -5,6 +5,7 @@ import { useTestServer } from '@waxmark/test/support/use-test-server.js';
 import { waitUntil } from '@waxmark/test/support/wait-until.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { HEARTBEAT_INTERVAL_MS } from './job-lock.js';
 import { JobRunnerService } from './job-runner.service.js';
 
 describe('the job runner', () => {
@@ -23,9 +24,11 @@ describe('the job runner', () => {
         return { run, finishFirstRun: () => events.emit('finish') };
     }
 
+    /** A server that waits for a job's lock repeats its query within one transaction. */
     async function hasLockWaiter() {
         const rows = await server.runQuery(
-            `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
+            `SELECT 1 FROM pg_stat_activity WHERE datname = current_database()
+                AND query LIKE 'SELECT pg_try_advisory_xact_lock%' AND query_start > xact_start + interval '300 ms'`,
         );
         return rows.length > 0;
     }
@@ -55,6 +58,23 @@ describe('the job runner', () => {
         await Promise.all(runs);
 
         expect(concurrentRunCount).toBe(1);
+    });
+
+    it('tells a job to stop when its lock is lost', async () => {
+        vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+        onTestFinished(() => vi.useRealTimers());
+        const run = vi.fn().mockImplementationOnce(({ signal }) => once(signal, 'abort'));
+        const runPromise = registerJob(server, 'disconnected', run)();
+        await waitUntil(() => run.mock.calls.length > 0);
+
+        await server.runQuery(
+            `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+             WHERE datname = current_database() AND state = 'idle in transaction'`,
+        );
+        vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+        await runPromise;
+
+        expect(run).toHaveResolved();
     });
 
     it('answers all requests made during a run with one further run', async () => {

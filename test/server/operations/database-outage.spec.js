@@ -57,6 +57,15 @@ describe('a server that is cut off from PostgreSQL', () => {
         expect((await server.anonymous.openLink(record.slug)).body.verdict).toBe('sealed');
     });
 
+    it('answers 503 to a request whose connection hangs without a reset', async () => {
+        const { replyPromise, resume } = await startPausedPublish(owner, installation.environment.DATABASE_URL);
+
+        proxy.freezeConnections();
+        await resume();
+
+        expect((await replyPromise).status).toBe(503);
+    });
+
     it('leaves a draft whole when its publish is cut off', async () => {
         const { draft, replyPromise, resume } = await startPausedPublish(owner, installation.environment.DATABASE_URL);
 

@@ -30,6 +30,10 @@ export async function startDatabaseProxy(databaseUrl) {
             isConnected = false;
             sockets.forEach((socket) => socket.destroy());
         },
+        /** Makes the open connections drop every query, without closing them. */
+        freezeConnections() {
+            sockets.forEach((socket) => socket.unpipe().resume());
+        },
         reconnect() {
             isConnected = true;
         },
