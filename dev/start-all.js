@@ -1,5 +1,5 @@
 // The entry point of `npm run dev`: the server with its stand-ins and sample data, and the app in a browser.
-import { loadEnvironment, runEntryPoint, StartupError } from '@waxmark/server';
+import { loadEnvironment, runEntryPoint, StartupError, waitForStopSignal } from '@waxmark/server';
 import { StoreHealthService } from '@waxmark/server/src/services/store-health.service.js';
 import { buildViewer } from '@waxmark/viewer/build';
 
@@ -7,7 +7,6 @@ import { getDatabaseName } from './server/database.js';
 import { startDevServer } from './server/dev-server.js';
 import { startExpoWebServer } from './server/expo-web-server.js';
 import { FREE_LOGIN, PRO_LOGIN, seedDatabase, TEST_PASSWORD } from './server/seed.js';
-import { waitForStopSignal } from './server/stop-signal.js';
 
 await runEntryPoint(async () => {
     const environment = { LOG_LEVEL: 'warn', APP_PORT: '8081', ...loadEnvironment() };

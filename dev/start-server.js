@@ -1,9 +1,8 @@
 // The entry point of `npm run dev:server`: the server and the viewer with the stand-ins, and no seeding.
-import { loadEnvironment, runEntryPoint } from '@waxmark/server';
+import { loadEnvironment, runEntryPoint, waitForStopSignal } from '@waxmark/server';
 import { buildViewer } from '@waxmark/viewer/build';
 
 import { startDevServer } from './server/dev-server.js';
-import { waitForStopSignal } from './server/stop-signal.js';
 
 await runEntryPoint(async () => {
     await buildViewer();

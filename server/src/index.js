@@ -4,3 +4,4 @@ export { createKeyFile } from './cryptography/signing-key.js';
 export { DatabaseUnreachableError } from './database/data-source.js';
 export { loadEnvironment, parseSettings } from './settings.js';
 export { PortInUseError, runEntryPoint, StartupError } from './startup-error.js';
+export { waitForStopSignal } from './stop-signal.js';

@@ -3,11 +3,14 @@ import { LOGGER } from './injection-tokens.js';
 import { createProductionServer } from './production-server.js';
 import { loadEnvironment, parseSettings } from './settings.js';
 import { runEntryPoint } from './startup-error.js';
+import { waitForStopSignal } from './stop-signal.js';
 
 await runEntryPoint(async () => {
     const settings = parseSettings(loadEnvironment());
     const app = await createProductionServer(settings);
-    app.enableShutdownHooks();
     await startListening(app, settings);
     app.get(LOGGER).info({ host: settings.host, port: settings.port }, 'listening');
+
+    await waitForStopSignal();
+    await app.close();
 });

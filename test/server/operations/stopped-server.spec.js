@@ -4,6 +4,7 @@ import { ApiClient, describeFile } from '../../support/api-client.js';
 import { createPhoto } from '../../support/photos.js';
 import { startServerProcess } from '../../support/server-process.js';
 import { createTestInstallation, startTestServer } from '../../support/test-server.js';
+import { createPendingItem, startSlowUpload } from '../../support/uploads.js';
 import { waitUntil } from '../../support/wait-until.js';
 import { startPausedPublish } from './paused-publish.js';
 
@@ -58,6 +59,15 @@ describe('a server that is stopped', () => {
 
         expect((await replyPromise).status).toBe(200);
         expect((await exitPromise).exitCode).toBe(0);
+    });
+
+    it('by SIGTERM exits although an upload has stalled', async () => {
+        const content = await createPhoto();
+        await startSlowUpload(owner, await createPendingItem(owner, content, 'photo'), content.subarray(0, 1000));
+
+        const result = await serverProcess.stop('SIGTERM');
+
+        expect(result).toEqual({ exitCode: 0, output: expect.stringContaining('were cut off') });
     });
 
     it('by SIGTERM finishes a running upload', async () => {
