@@ -5,6 +5,7 @@ import { openDatabase } from './database/data-source.js';
 import { ApiErrorFilter } from './http/api-error.filter.js';
 import { checkBodyType } from './http/body-type.js';
 import { serveOpenApiDocument } from './http/openapi.js';
+import { createRequestLimit } from './http/request-limit.js';
 import { createRequestTimeout } from './http/request-timeout.js';
 import { createSecurityHeaders } from './http/security-headers.js';
 import { createValidationPipe } from './http/validation.js';
@@ -13,6 +14,11 @@ import { PortInUseError } from './startup-error.js';
 
 // A 10,000-character note can take 12 bytes per character as JSON escapes.
 const MAX_JSON_BODY_SIZE = '256kb';
+
+// Opens and uploads have limits of their own.
+export const MAX_RUNNING_AUTH_REQUESTS = 400;
+const MAX_RUNNING_OWNER_REQUESTS = 1000;
+const MAX_RUNNING_DOWNLOADS = 2000;
 
 /**
  * Returns the initialized Nest application, not yet listening. injection-tokens.js describes `settings`, `clock`,
@@ -37,6 +43,10 @@ export async function createServer({
     app.use(createRequestTimeout(app.getHttpServer()));
     app.use(createRequestLogger(logger), createSecurityHeaders(settings), ...middleware, checkBodyType);
     app.useBodyParser('json', { limit: MAX_JSON_BODY_SIZE });
+    // After the body parser, so that a client that sends its body slowly holds no slot.
+    app.use('/auth', createRequestLimit(MAX_RUNNING_AUTH_REQUESTS));
+    app.use(['/billing', '/items', '/me', '/records', '/tickets'], createRequestLimit(MAX_RUNNING_OWNER_REQUESTS));
+    app.use(['/downloads', '/media'], createRequestLimit(MAX_RUNNING_DOWNLOADS));
     app.useGlobalPipes(createValidationPipe());
     app.useGlobalFilters(new ApiErrorFilter());
     serveOpenApiDocument(app, settings);

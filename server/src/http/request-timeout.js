@@ -2,6 +2,9 @@ import { MINUTE_MS } from '@waxmark/core';
 
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
+// Closes the connection of a client that has stopped reading. A publish is silent while it hashes, so this is long.
+const SOCKET_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
+
 const timersByRequest = new WeakMap();
 
 /**
@@ -10,6 +13,7 @@ const timersByRequest = new WeakMap();
  */
 export function createRequestTimeout(httpServer) {
     httpServer.requestTimeout = 0;
+    httpServer.timeout = SOCKET_IDLE_TIMEOUT_MS;
     return (request, response, next) => {
         timersByRequest.set(request, setTimeout(() => closeIfIncomplete(request), REQUEST_TIMEOUT_MS).unref());
         request.once('close', () => disableRequestTimeout(request));

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 
 import { NotFoundError } from '../http/api-error.js';
@@ -8,6 +9,9 @@ import { VerifiedObjectsService } from './verified-objects.service.js';
 
 // Enough for an 80-point thumbnail on a 3x screen.
 const THUMBNAIL_SIZE = 240;
+
+// Half of libuv's thread pool, which also serves file reads.
+const MAX_CONCURRENT_THUMBNAILS = 2;
 
 export function hasThumbnail(item) {
     return item.kind === 'photo' && item.uploadState === 'done';
@@ -22,6 +26,8 @@ export function hasDraftOriginal({ item, record }) {
 @Injectable()
 @Dependencies(ItemsService, VerifiedObjectsService, MediaAccessService)
 export class ItemFilesService {
+    #thumbnailSemaphore = new Semaphore(MAX_CONCURRENT_THUMBNAILS);
+
     constructor(items, verifiedObjects, mediaAccess) {
         this.items = items;
         this.verifiedObjects = verifiedObjects;
@@ -33,8 +39,10 @@ export class ItemFilesService {
         if (!hasThumbnail(item)) {
             throw new NotFoundError('picture');
         }
-        const preview = await this.verifiedObjects.readObject(item.previewKey, item.previewHash);
-        return sharp(preview).resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE).jpeg().toBuffer();
+        return this.#thumbnailSemaphore.runExclusive(async () => {
+            const preview = await this.verifiedObjects.readObject(item.previewKey, item.previewHash);
+            return sharp(preview).resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE).jpeg().toBuffer();
+        });
     }
 
     async createOriginalUrl(ownerId, itemId) {
