@@ -35,7 +35,7 @@ const OWNER_DATA = [
         name: 'Records',
         content:
             'Titles, notes, photos and recordings, with their times, fingerprints and previews, and a one-way hash of a link’s password. Drafts are stored on the server too.',
-        retention: `Kept until you delete them. A link closes after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro. A permanent one closes ${LIMITS.pro.linkDays} days after Pro ends. Closing deletes nothing.`,
+        retention: `Kept until you delete them. A link expires after ${LIMITS.free.linkDays} days on Free, or ${LIMITS.pro.linkDays} on Pro. A permanent one expires ${LIMITS.pro.linkDays} days after Pro ends. Expiry deletes nothing.`,
     },
     {
         name: 'Capture times',
