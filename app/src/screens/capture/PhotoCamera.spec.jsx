@@ -70,6 +70,16 @@ describe('the photo camera', () => {
         expect(getCameraView().props.zoom).toBeGreaterThan(0);
     });
 
+    it('zooms in when a screen reader adjusts the slider', async () => {
+        await openCamera();
+        const slider = screen.getByRole('adjustable', { name: 'Zoom' });
+
+        fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+        expect(getCameraView().props.zoom).toBeGreaterThan(0);
+        expect(slider).toHaveAccessibilityValue({ now: 20 });
+    });
+
     it('keeps the screen awake', async () => {
         await openEditor();
         useKeepAwake.mockClear();

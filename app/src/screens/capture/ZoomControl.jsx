@@ -1,10 +1,10 @@
 import { faMinus } from '@fortawesome/free-solid-svg-icons/faMinus';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
-import Slider from '@react-native-community/slider';
 import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/IconButton.jsx';
+import { Slider } from '../../ui/Slider.jsx';
 import { SHAPE } from '../../ui/theme.js';
 import { CAMERA_COLORS } from './camera-colors.js';
 
@@ -21,6 +21,9 @@ export function ZoomControl({ zoom, onZoomChange }) {
     function changeZoom(newZoom) {
         onZoomChange(Math.min(Math.max(newZoom, 0), MAX_ZOOM));
     }
+
+    const zoomIn = () => changeZoom(zoom + ZOOM_STEP);
+    const zoomOut = () => changeZoom(zoom - ZOOM_STEP);
 
     function trackPinch({ nativeEvent: { touches } }) {
         if (touches.length !== 2) {
@@ -46,15 +49,9 @@ export function ZoomControl({ zoom, onZoomChange }) {
             onTouchCancel={endPinch}
         >
             <View style={styles.bar}>
-                <IconButton
-                    icon={faMinus}
-                    label="Zoom out"
-                    size={12}
-                    color="onBanner"
-                    onPress={() => changeZoom(zoom - ZOOM_STEP)}
-                />
+                <IconButton icon={faMinus} label="Zoom out" size={12} color="onBanner" onPress={zoomOut} />
                 <Slider
-                    accessibilityLabel="Zoom"
+                    label="Zoom"
                     value={zoom}
                     maximumValue={MAX_ZOOM}
                     minimumTrackTintColor={CAMERA_COLORS.foreground}
@@ -62,14 +59,10 @@ export function ZoomControl({ zoom, onZoomChange }) {
                     thumbTintColor={CAMERA_COLORS.foreground}
                     style={styles.slider}
                     onValueChange={changeZoom}
+                    onIncrement={zoomIn}
+                    onDecrement={zoomOut}
                 />
-                <IconButton
-                    icon={faPlus}
-                    label="Zoom in"
-                    size={12}
-                    color="onBanner"
-                    onPress={() => changeZoom(zoom + ZOOM_STEP)}
-                />
+                <IconButton icon={faPlus} label="Zoom in" size={12} color="onBanner" onPress={zoomIn} />
             </View>
         </View>
     );
@@ -85,5 +78,5 @@ const styles = StyleSheet.create({
         borderRadius: SHAPE.touchTarget / 2,
         backgroundColor: CAMERA_COLORS.overlay,
     },
-    slider: { flex: 1, height: SHAPE.touchTarget },
+    slider: { flex: 1 },
 });

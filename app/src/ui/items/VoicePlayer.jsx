@@ -2,7 +2,6 @@ import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
-import Slider from '@react-native-community/slider';
 import { formatDuration, KIND_NAMES } from '@waxmark/core';
 import { useEventListener } from 'expo';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
@@ -10,6 +9,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon } from '../Icon.jsx';
 import { IconButton } from '../IconButton.jsx';
+import { Slider } from '../Slider.jsx';
 import { Text } from '../Text.jsx';
 import { createThemedStyles, SHAPE, useColors } from '../theme.js';
 import { useHasLargeText } from '../use-has-large-text.js';
@@ -46,6 +46,9 @@ export function VoicePlayer({ item, onError }) {
         player.seekTo(Math.min(Math.max(positionSec, 0), durationSec), 0, 0);
     }
 
+    const skipBackward = () => seekTo(status.currentTime - SKIP_SEC);
+    const skipForward = () => seekTo(status.currentTime + SKIP_SEC);
+
     return (
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.container}>
             {!hasLargeText && (
@@ -55,15 +58,17 @@ export function VoicePlayer({ item, onError }) {
                 </View>
             )}
             <Slider
-                accessibilityLabel="Playback position"
+                label="Playback position"
                 value={status.currentTime}
                 maximumValue={durationSec}
+                valueText={`${formatDuration(status.currentTime)} of ${formatDuration(durationSec)}`}
                 tapToSeek
                 minimumTrackTintColor={colors.brand}
                 maximumTrackTintColor={colors.outline}
                 thumbTintColor={colors.brand}
-                style={styles.slider}
                 onSlidingComplete={seekTo}
+                onIncrement={skipForward}
+                onDecrement={skipBackward}
             />
             <View style={styles.times}>
                 <Text variant="mono" role="timer">
@@ -74,11 +79,7 @@ export function VoicePlayer({ item, onError }) {
                 </Text>
             </View>
             <View style={styles.controls}>
-                <IconButton
-                    icon={faRotateLeft}
-                    label={`Rewind ${SKIP_SEC} seconds`}
-                    onPress={() => seekTo(status.currentTime - SKIP_SEC)}
-                />
+                <IconButton icon={faRotateLeft} label={`Rewind ${SKIP_SEC} seconds`} onPress={skipBackward} />
                 <IconButton
                     icon={status.playing ? faPause : faPlay}
                     label={status.playing ? 'Pause' : 'Play'}
@@ -87,11 +88,7 @@ export function VoicePlayer({ item, onError }) {
                     style={styles.playButton}
                     onPress={status.playing ? () => player.pause() : startPlayback}
                 />
-                <IconButton
-                    icon={faRotateRight}
-                    label={`Skip ${SKIP_SEC} seconds`}
-                    onPress={() => seekTo(status.currentTime + SKIP_SEC)}
-                />
+                <IconButton icon={faRotateRight} label={`Skip ${SKIP_SEC} seconds`} onPress={skipForward} />
             </View>
         </ScrollView>
     );
@@ -101,7 +98,6 @@ const useStyles = createThemedStyles((colors) => ({
     container: { flexGrow: 1, justifyContent: 'center', padding: SHAPE.screenPadding, paddingTop: 0 },
     artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16 },
     artworkIcon: { padding: 42, borderRadius: 64, backgroundColor: colors.brandTint },
-    slider: { flexGrow: 0, flexBasis: SHAPE.touchTarget, height: SHAPE.touchTarget },
     times: { flexDirection: 'row', justifyContent: 'space-between' },
     controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 32, marginVertical: 8 },
     playButton: { width: 72, height: 72, borderRadius: 36, backgroundColor: colors.brand },
