@@ -27,10 +27,11 @@ export function DraftEditor({ draft }) {
     const isKeyboardVisible = useIsKeyboardVisible();
     const title = useTitleInput(draft);
     const { rowActions, move } = useItemActions(draft);
-    const scrollProps = useScrollToNewItem(listRef, draft.itemIds.length);
+    const { listProps, endScroll } = useScrollToNewItem(listRef, draft.itemIds.length);
 
     function requestTitle() {
         title.requireTitle();
+        endScroll();
         listRef.current.scrollToOffset({ offset: 0 });
         titleRef.current.focus();
     }
@@ -103,7 +104,7 @@ export function DraftEditor({ draft }) {
                         message="What you capture here gets the server’s time. Notes and library files are marked as attached."
                     />
                 }
-                {...scrollProps}
+                {...listProps}
             />
         </Screen>
     );

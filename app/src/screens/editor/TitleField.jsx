@@ -42,7 +42,7 @@ export function TitleField({ value, error, ...inputProps }) {
                     </Text>
                     {hasCounter && (
                         <Text variant="caption" color="secondaryText">
-                            {length}/{TEXT_LIMITS.title.max}
+                            {length} / {TEXT_LIMITS.title.max}
                         </Text>
                     )}
                 </View>

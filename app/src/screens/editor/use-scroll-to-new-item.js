@@ -2,8 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
 /**
- * Scrolls the FlatList in `listRef` to its end once `itemCount` has grown and the screen is focused. Returns props
- * for that list: its height grows as rows are measured, so the scroll repeats until the last row has been reached.
+ * Scrolls the FlatList in `listRef` to its end once `itemCount` has grown and the screen is focused. The list's
+ * height grows as rows are measured, so the scroll repeats until the last row has been reached or `endScroll` is
+ * called. The list must receive `listProps`.
  */
 export function useScrollToNewItem(listRef, itemCount) {
     const isFocused = useIsFocused();
@@ -31,10 +32,11 @@ export function useScrollToNewItem(listRef, itemCount) {
         isScrollPending.current = false;
     }
 
-    return {
+    const listProps = {
         onContentSizeChange: continueScroll,
         onEndReached: endScroll,
         onEndReachedThreshold: 0.01,
         onTouchStart: endScroll,
     };
+    return { listProps, endScroll };
 }
