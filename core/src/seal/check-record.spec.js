@@ -38,6 +38,7 @@ function replaceCharacter(text, seed) {
 /** Each mutation changes `input` in place. `row` is one of its rows, and `seed` is an arbitrary integer. */
 const MUTATIONS = {
     'a character of the title': ({ found }, row, seed) => (found.title = replaceCharacter(found.title, seed)),
+    'the title, by a trailing space': ({ found }) => (found.title += ' '),
     'a digit of the stored fingerprint': ({ found }, row, seed) =>
         (found.sealHash = replaceCharacter(found.sealHash, seed)),
     'a character of the manifest': ({ seal }, row, seed) => (seal.manifest = replaceCharacter(seal.manifest, seed)),
@@ -79,6 +80,16 @@ describe('checkRecord, on generated records', () => {
             fc.pre(!isDeepStrictEqual(input, original));
 
             expect(checkRecord(input).verdict).toBe('tampered');
+        });
+        fc.assert(property, PROPERTY_OPTIONS);
+    });
+
+    it('does not accuse the sealed row when an added row at its position is read first', () => {
+        const property = fc.property(recordArbitrary, (record) => {
+            const input = buildCheckInput(record);
+            input.found.items.unshift({ ...input.found.items[0], computedHash: HASH_MISSING });
+
+            expect(checkRecord(input).problems).toEqual([{ code: 'item-added', position: 0 }]);
         });
         fc.assert(property, PROPERTY_OPTIONS);
     });

@@ -1,4 +1,4 @@
-import { hashText, LIMITS } from '@waxmark/core';
+import { hashText, HOUR_MS, LIMITS } from '@waxmark/core';
 import { describeFile } from '@waxmark/test/support/api-client.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -53,6 +53,15 @@ describe('draft items', () => {
         expect([startedItem.uploadUrl, stoppedItem.uploadUrl]).toEqual([null, `/uploads/${startedItem.id}`]);
     });
 
+    it('dates a recording’s hash by its arrival, not by its claim', async () => {
+        const { body: item } = await postItem({ kind: 'voice', ticketId: (await owner.createTicket('voice')).id });
+        await server.advanceClock(3600);
+
+        const { hashReceivedAt } = await owner.requestOk('PATCH', `/items/${item.id}`, FILE_FIELDS);
+
+        expect(Date.parse(hashReceivedAt) - Date.parse(item.serverCapturedAt)).toBeGreaterThanOrEqual(HOUR_MS);
+    });
+
     it('keeps the first arrival time when a hash is sent again', async () => {
         const { body: item } = await postItem({ kind: 'voice', ticketId: (await owner.createTicket('voice')).id });
         const firstReply = await owner.requestOk('PATCH', `/items/${item.id}`, FILE_FIELDS);
@@ -67,6 +76,26 @@ describe('draft items', () => {
         const reply = await owner.request('PATCH', `/items/${item.id}`, describeFile(Buffer.from('other')));
 
         expect(reply).toMatchObject({ status: 409, body: { code: 'hash-fixed' } });
+    });
+
+    it('refuses a repeated creation that declares another file', async () => {
+        const { body: item } = await postItem({ kind: 'photo', ...FILE_FIELDS });
+
+        const reply = await postItem({ id: item.id, kind: 'photo', ...describeFile(Buffer.from('other')) });
+
+        expect(reply).toMatchObject({ status: 409, body: { code: 'hash-fixed' } });
+    });
+
+    it('does not take a creation of another kind for a repeat', async () => {
+        const { id } = await owner.addNote(draft.id);
+
+        expect((await postItem({ id, kind: 'voice' })).status).toBe(404);
+    });
+
+    it('refuses a file’s hash for a note', async () => {
+        const { id } = await owner.addNote(draft.id);
+
+        expect((await owner.request('PATCH', `/items/${id}`, FILE_FIELDS)).body.code).toBe('invalid-input');
     });
 
     it.each([
@@ -98,6 +127,14 @@ describe('draft items', () => {
             status: 413,
             body: { code: 'storage-cap', message: expect.stringContaining('5 GB') },
         });
+    });
+
+    it('does not count published files against that cap', async () => {
+        const { items } = await owner.publishRecord({ items: [{ text: 'Note' }] });
+        const parameters = [LIMITS.free.maxUnpublishedBytes, items[0].id];
+        await server.runQuery('UPDATE items SET bytes = $1 WHERE id = $2', parameters);
+
+        expect((await postItem({ kind: 'photo', ...FILE_FIELDS })).status).toBe(201);
     });
 
     it('closes the gap that a removed item leaves', async () => {

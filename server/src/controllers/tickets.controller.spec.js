@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MINUTE_MS } from '@waxmark/core';
 import { describeFile } from '@waxmark/test/support/api-client.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -23,6 +24,12 @@ describe('capture tickets', () => {
     function buildDowngradedLabel(downgradeReason) {
         return { origin: 'attached', serverCapturedAt: null, hashReceivedAt: null, downgradeReason };
     }
+
+    it('says that a ticket expires after 10 minutes', async () => {
+        const { issuedAt, expiresAt } = await owner.createTicket();
+
+        expect(Date.parse(expiresAt) - Date.parse(issuedAt)).toBe(10 * MINUTE_MS);
+    });
 
     it('gives a claiming item the ticket’s server time', async () => {
         const ticket = await owner.createTicket();
@@ -74,9 +81,14 @@ describe('capture tickets', () => {
 
     it('leaves exactly one live item from twenty parallel claims', async () => {
         const drafts = await Promise.all(Array.from({ length: 20 }, () => owner.createDraft()));
-        const ticket = await owner.createTicket();
+        const ticket = await owner.createTicket('voice');
 
-        const items = await Promise.all(drafts.map(({ id }) => createItem({ recordId: id, ticketId: ticket.id })));
+        // Claims without a file, because the lock of the storage cap would otherwise serialize them.
+        const items = await Promise.all(
+            drafts.map(({ id }) =>
+                owner.requestOk('POST', '/items', { recordId: id, kind: 'voice', ticketId: ticket.id }),
+            ),
+        );
 
         expect(items.map((item) => item.origin).sort()).toEqual([...Array(19).fill('attached'), 'live']);
     });

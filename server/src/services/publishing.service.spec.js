@@ -27,6 +27,10 @@ async function getVerdict(id = draft.id) {
     return (await owner.requestOk('POST', `/records/${id}/check`)).verdict;
 }
 
+async function getStatement(id = draft.id) {
+    return JSON.parse((await owner.requestOk('POST', `/records/${id}/check`)).seal.statement);
+}
+
 describe('publishing', () => {
     it('seals the draft under the fingerprint that the app computed', async () => {
         await owner.addFile(draft.id, { isLive: true });
@@ -37,6 +41,30 @@ describe('publishing', () => {
 
         expect(body).toMatchObject({ sealHash, url: `${server.settings.publicUrl}/v/${body.slug}` });
         expect(await getVerdict()).toBe('sealed');
+    });
+
+    it('salts each statement differently, so that a link cannot be guessed from its contents', async () => {
+        const records = await Promise.all([1, 2].map(() => owner.publishRecord({ items: [{ text: 'Same' }] })));
+
+        const statements = await Promise.all(records.map(({ id }) => getStatement(id)));
+
+        expect(statements[0].salt).not.toBe(statements[1].salt);
+    });
+
+    it('seals the dimensions of a photo and of its preview', async () => {
+        const { width, height } = await owner.addFile(draft.id);
+
+        await publishDraft();
+
+        expect((await getStatement()).items).toMatchObject([{ width, height, preview: { width, height } }]);
+    });
+
+    it('seals no time for an attached file', async () => {
+        await owner.addFile(draft.id);
+
+        await publishDraft();
+
+        expect((await getStatement()).items[0].hashReceivedAt).toBeNull();
     });
 
     it.each([
@@ -66,15 +94,17 @@ describe('publishing', () => {
         expect(replies.map((reply) => reply.body.slug)).toEqual(Array(3).fill((await getRecord()).slug));
     });
 
-    it.each([{}, { password: 'another' }, { password: 'open sesame', permanent: true }])(
-        'refuses a repeat with the options %j',
-        async (options) => {
-            await owner.addNote(draft.id);
-            await publishDraft({ password: 'open sesame' });
+    it.each([
+        {},
+        { password: 'another' },
+        { password: 'open sesame', permanent: true },
+        { password: 'open sesame', sealHash: '0'.repeat(64) },
+    ])('refuses a repeat with the options %j', async (options) => {
+        await owner.addNote(draft.id);
+        await publishDraft({ password: 'open sesame' });
 
-            expect(await publishDraft(options)).toMatchObject({ status: 409, body: { code: 'already-published' } });
-        },
-    );
+        expect(await publishDraft(options)).toMatchObject({ status: 409, body: { code: 'already-published' } });
+    });
 
     it('never drops a password that was sent with the wrong Content-Type', async () => {
         await owner.addNote(draft.id);
@@ -105,6 +135,12 @@ describe('publishing', () => {
             kind: 'photo',
             ...describeFile(await createPhoto()),
         });
+
+        expect((await publishDraft()).body.code).toBe('uploads-incomplete');
+    });
+
+    it('refuses a draft with a failed upload', async () => {
+        await owner.addFile(draft.id, { content: Buffer.from('not a photo') });
 
         expect((await publishDraft()).body.code).toBe('uploads-incomplete');
     });
