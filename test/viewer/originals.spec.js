@@ -117,6 +117,16 @@ describe('opening again', () => {
 
         await expect.poll(() => page.getByRole('main').innerText()).toContain('no longer available');
     });
+
+    test('replaces the verdict of a page restored from the back/forward cache', async () => {
+        const { record, page } = await openLoadedRecord();
+        await writeFile((await server.getStoredPaths(record.items[0].id)).original, await createPhoto());
+
+        // Playwright disables that cache, so the test sends the event that a restored page receives.
+        await page.evaluate(() => window.dispatchEvent(new PageTransitionEvent('pageshow', { persisted: true })));
+
+        await expect.poll(() => getBanner(page).innerText()).toMatch(/^TAMPERED/);
+    });
 });
 
 describe('downloads, two hours after the page opened', () => {

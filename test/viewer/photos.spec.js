@@ -136,6 +136,19 @@ describe('printing', () => {
         expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(PHOTO_COUNT);
     });
 
+    test('an empty response while printing does not turn the banner red', async () => {
+        const page = await openPage();
+        await page.route(MEDIA_URL_PATTERN, (route) =>
+            route.request().resourceType() === 'xhr' ? route.fulfill({ contentType: 'image/jpeg' }) : route.continue(),
+        );
+        await page.goto(record.url);
+        await waitForVerdict(page);
+
+        await page.evaluate(() => window.dispatchEvent(new Event('beforeprint')));
+
+        expect(await waitForVerdict(page)).toBe('SEALED');
+    });
+
     test('the Print button loads every photo first', async () => {
         const page = await openPage(record.url);
         await page.evaluate(() => {

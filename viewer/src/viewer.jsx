@@ -24,6 +24,12 @@ function startViewer(slug) {
     for (const eventName of ['visibilitychange', 'pointerdown', 'keydown']) {
         document.addEventListener(eventName, renewIfStale);
     }
+    // The back/forward cache restores the page with its old verdict, and returning to a link is an open like any other.
+    window.addEventListener('pageshow', ({ persisted }) => {
+        if (persisted && session.state.phase === 'checked') {
+            session.openLink();
+        }
+    });
 }
 
 const link = parseLink(location.origin + decodeURIComponent(location.pathname));

@@ -1,6 +1,8 @@
 // The HTTP calls behind a link, for the viewer and the terminal verifier.
 import { buildLink, MINUTE_MS } from '@waxmark/core';
 
+import { isDownloadComplete, isFileType, TRAILING_BYTE_COUNT } from './download-checks.js';
+
 const NDJSON_TYPE = 'application/x-ndjson';
 
 /** The server reports progress several times a second, so this much silence means a dead connection. */
@@ -46,19 +48,20 @@ export async function requestOpen({ origin, slug, credentials, onProgress }) {
 
 /**
  * Passes the whole file at `url` to `onChunk`. Rejects if the download failed, so that a partial body or a network's
- * sign-in page is never hashed as if it were the file. `sealedBytes` is the file's sealed size, if it has one.
+ * sign-in page is never hashed as if it were the file. `sealedBytes` is the file's sealed size, or null for a preview.
  */
 export async function downloadFile({ url, sealedBytes, onChunk, signal }) {
     const response = await requestFile(url, { signal });
     let receivedBytes = 0;
+    let trailingBytes = [];
     await readChunks(response, (chunk) => {
         receivedBytes += chunk.length;
+        trailingBytes = [...trailingBytes, ...chunk.subarray(-TRAILING_BYTE_COUNT)].slice(-TRAILING_BYTE_COUNT);
         onChunk(chunk);
     });
-    // Without Content-Length, a dropped connection can look like the end of the body (RFC 9112, section 6.3).
-    const expectedBytes = Number(response.headers.get('Content-Length') ?? sealedBytes ?? 0);
-    if (receivedBytes < expectedBytes && !response.headers.has('Content-Encoding')) {
-        throw new Error(`The download ended after ${receivedBytes} of ${expectedBytes} bytes.`);
+    const getHeader = (name) => response.headers.get(name);
+    if (!isDownloadComplete({ status: response.status, getHeader, receivedBytes, trailingBytes, sealedBytes })) {
+        throw new Error(`The download is incomplete: status=${response.status}, receivedBytes=${receivedBytes}.`);
     }
 }
 
@@ -74,9 +77,10 @@ async function requestFile(url, options) {
         await response.body?.cancel();
         throw new FileRefusedError(response.status);
     }
-    if (response.headers.get('Content-Type')?.startsWith('text/html')) {
+    const contentType = response.headers.get('Content-Type');
+    if (!isFileType(contentType)) {
         await response.body?.cancel();
-        throw new Error('The file request returned an HTML page.');
+        throw new Error(`The file request returned Content-Type ${contentType}.`);
     }
     return response;
 }
@@ -92,11 +96,15 @@ async function fetchJson(url, { onLine, ...options } = {}) {
             return { response, body: await response.json() };
         }
         let body = null;
-        await readLines(response, (line) => {
-            clearTimeout(timeoutId);
-            timeoutId = startTimeout();
-            body = JSON.parse(line);
-            onLine(body);
+        await readLines(response, {
+            onChunk() {
+                clearTimeout(timeoutId);
+                timeoutId = startTimeout();
+            },
+            onLine(line) {
+                body = JSON.parse(line);
+                onLine(body);
+            },
         });
         return { response, body };
     } finally {
@@ -104,10 +112,11 @@ async function fetchJson(url, { onLine, ...options } = {}) {
     }
 }
 
-async function readLines(response, onLine) {
+async function readLines(response, { onChunk, onLine }) {
     const decoder = new TextDecoder();
     let partialLine = '';
     await readChunks(response, (chunk) => {
+        onChunk();
         const lines = (partialLine + decoder.decode(chunk, { stream: true })).split('\n');
         partialLine = lines.pop();
         lines.filter(Boolean).forEach(onLine);

@@ -20,7 +20,7 @@ async function openSession(replies) {
         if (url.endsWith('/open')) {
             return Response.json({ seal, verdict: 'sealed', ...replies.shift() });
         }
-        return url === `${ORIGIN}/second` ? new Response('second') : new Response(null, { status: 404 });
+        return url === `${ORIGIN}/second` ? new Response(Buffer.from('second')) : new Response(null, { status: 404 });
     });
     const session = new LinkSession({ origin: ORIGIN, slug, trustedKeys });
     await session.openLink();

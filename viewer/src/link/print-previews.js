@@ -1,5 +1,7 @@
 import { hashBytes } from '@waxmark/core';
 
+import { isDownloadComplete, isFileType, TRAILING_BYTE_COUNT } from './download-checks.js';
+
 /**
  * Loads and hashes the remaining previews of a LinkSession for the browser's own Print command. The page is captured
  * as soon as the `beforeprint` handlers return, so the requests must be synchronous and the images `data:` URLs.
@@ -7,7 +9,7 @@ import { hashBytes } from '@waxmark/core';
 export function loadPreviewsForPrint(session) {
     for (const position of session.listUnloadedPreviews()) {
         const { previewUrl, preview } = session.getItem(position);
-        const bytes = downloadSynchronously(previewUrl, preview.mimeType);
+        const bytes = downloadPreviewSync(previewUrl);
         if (!bytes) {
             return;
         }
@@ -19,7 +21,7 @@ export function loadPreviewsForPrint(session) {
 }
 
 /** Returns the bytes at `url`, or null if the download failed. */
-function downloadSynchronously(url, mimeType) {
+function downloadPreviewSync(url) {
     const request = new XMLHttpRequest();
     request.open('GET', url, false);
     // A synchronous request can only return text. This charset maps each byte to the low byte of one code unit.
@@ -29,8 +31,13 @@ function downloadSynchronously(url, mimeType) {
     } catch {
         return null;
     }
-    if (request.status !== 200 || request.getResponseHeader('Content-Type') !== mimeType) {
-        return null;
-    }
-    return Uint8Array.from(request.responseText, (character) => character.charCodeAt(0));
+    const bytes = Uint8Array.from(request.responseText, (character) => character.charCodeAt(0));
+    const isComplete = isDownloadComplete({
+        status: request.status,
+        getHeader: (name) => request.getResponseHeader(name),
+        receivedBytes: bytes.length,
+        trailingBytes: bytes.subarray(-TRAILING_BYTE_COUNT),
+        sealedBytes: null,
+    });
+    return isComplete && isFileType(request.getResponseHeader('Content-Type')) ? bytes : null;
 }
