@@ -1,8 +1,16 @@
-import { beforeAll, expect, test } from 'vitest';
+import { formatUtcDateTime } from '@waxmark/core';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { readMediaFixture } from '../support/media-fixtures.js';
 import { useViewer } from './use-viewer.js';
-import { clickButton, downloadFromLink, getItemCard, MEDIA_URL_PATTERN, waitForVerdict } from './viewer-steps.js';
+import {
+    clickButton,
+    closeDialog,
+    downloadFromLink,
+    getItemCard,
+    MEDIA_URL_PATTERN,
+    waitForVerdict,
+} from './viewer-steps.js';
 
 const { server, openPage, publishRecord } = useViewer();
 let longVoiceRecord;
@@ -48,6 +56,46 @@ test.each(['video.mp4', 'video-rotated.mov', 'video.webm'])('the video %s seeks'
     });
 
     expect(await getCurrentTime(page)).toBe(1.5);
+});
+
+describe('a video in full screen', () => {
+    let record;
+
+    beforeAll(async () => {
+        const video = { kind: 'video', isLive: true, content: readMediaFixture('video.webm') };
+        record = await publishRecord({ tier: 'pro', items: [video] });
+    });
+
+    test('keeps its label and time', async () => {
+        const page = await openPage(record.url);
+
+        await clickButton(page, 'View video 1 full screen');
+
+        const dialogText = await page.getByRole('dialog', { name: 'Video 1' }).innerText();
+        expect(dialogText).toContain('CAPTURED LIVE');
+        expect(dialogText).toContain(formatUtcDateTime(record.items[0].serverCapturedAt));
+    });
+
+    test('keeps its playback position on the way in and out', async () => {
+        const page = await openPage(record.url);
+        await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(0);
+        await page.getByRole('slider').fill('1');
+
+        await clickButton(page, 'View video 1 full screen');
+        await closeDialog(page);
+
+        expect(await getCurrentTime(page)).toBe(1);
+    });
+
+    test('is not offered by the browser’s own controls, which show no label', async () => {
+        const page = await openPage(record.url);
+
+        const modes = await page
+            .locator('video')
+            .evaluate(({ controls, disablePictureInPicture }) => ({ controls, disablePictureInPicture }));
+
+        expect(modes).toEqual({ controls: false, disablePictureInPicture: true });
+    });
 });
 
 test('a video that the browser cannot play is offered as a file, and stays SEALED', async () => {

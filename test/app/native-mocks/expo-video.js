@@ -7,6 +7,6 @@ export function useVideoPlayer() {
     return useNativeObject('videoPlayer', () => new FakeSharedObject());
 }
 
-export function VideoView() {
-    return createElement(View, { testID: 'video-view' });
+export function VideoView({ fullscreenOptions }) {
+    return createElement(View, { testID: 'video-view', fullscreenOptions });
 }

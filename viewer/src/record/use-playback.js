@@ -9,6 +9,7 @@ export function usePlayback(session, item) {
     // The first URL is kept, because replacing it on every renewal would interrupt playback.
     const [initialUrl] = useState(item.url);
     const [status, setStatus] = useState(initialUrl ? 'ready' : 'unloaded');
+    const [playerState, setPlayerState] = useState({ isPlaying: false, timeSec: 0 });
     const resumeStateRef = useRef({ isPlaying: false, timeSec: 0 });
     const retriedUrlRef = useRef(null);
 
@@ -52,6 +53,7 @@ export function usePlayback(session, item) {
     function seekMedia(timeSec) {
         resumeStateRef.current.timeSec = timeSec;
         mediaRef.current.currentTime = timeSec;
+        setPlayerState({ ...playerState, timeSec });
     }
 
     /** A lapsed URL and an unsupported format raise the same error, so it is final only once a working URL was retried. */
@@ -84,18 +86,33 @@ export function usePlayback(session, item) {
         resumeStateRef.current = { isPlaying: !media.paused, timeSec: media.currentTime };
     }
 
+    function readPlayerState({ target: media }) {
+        setPlayerState({ isPlaying: !media.paused, timeSec: media.ended ? 0 : media.currentTime });
+    }
+
+    function handlePlay(event) {
+        resumeStateRef.current.isPlaying = true;
+        readPlayerState(event);
+    }
+
+    function handlePlaybackChange(event) {
+        saveResumeState();
+        readPlayerState(event);
+    }
+
     const mediaProps = {
         ref: mediaRef,
         // Safari on iOS draws a video's first frame only if the URL has a start time.
         src: initialUrl && item.kind === 'video' ? `${initialUrl}#t=0.001` : initialUrl,
         onError: handleError,
         onLoadedData: handleLoadedData,
-        onPlay: () => (resumeStateRef.current.isPlaying = true),
-        onPause: saveResumeState,
+        onPlay: handlePlay,
+        onPause: handlePlaybackChange,
         onSeeking: saveResumeState,
-        onTimeUpdate: saveResumeState,
+        onTimeUpdate: handlePlaybackChange,
     };
-    return { mediaProps, status, playMedia, pauseMedia, seekMedia };
+    const togglePlayback = playerState.isPlaying ? pauseMedia : playMedia;
+    return { mediaProps, status, ...playerState, playMedia, togglePlayback, seekMedia };
 }
 
 function startPlayback(media) {

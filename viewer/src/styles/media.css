@@ -72,13 +72,32 @@
     font-size: 16px;
 }
 
-.media-placeholder .play-button {
-    width: 64px;
-    height: 64px;
-    font-size: 22px;
+.video-player .playback-controls {
+    gap: 0 8px;
+    padding: 8px 8px 8px 16px;
+
+    & input {
+        flex-basis: 2.5rem;
+    }
 }
 
-.voice-player {
+.video-player[role='dialog'] {
+    position: fixed;
+    inset: 0;
+    z-index: 4;
+    display: flex;
+    flex-direction: column;
+    overflow-y: auto;
+    outline: 0;
+    background: var(--card);
+
+    & .media-frame {
+        flex: 1 1 0;
+        max-height: none;
+    }
+}
+
+.playback-controls {
     display: flex;
     flex-wrap: wrap;
     align-items: center;

@@ -1,59 +1,12 @@
-import { useLayoutEffect, useRef } from 'preact/hooks';
+import { useModal } from './use-modal.js';
 
-const FOCUSABLE_SELECTOR = 'a[href], button:not(:disabled), [tabindex="0"]';
-
-/** A modal dialog that Escape and the browser's Back button close. Safari has <dialog> only from 15.4. */
 export function Modal({ label, className, onClose, onKeyDown, children }) {
-    const dialogRef = useRef(null);
-    const handlersRef = useRef(null);
-    useLayoutEffect(() => {
-        handlersRef.current = { onClose, onKeyDown };
-    });
-
-    useLayoutEffect(() => {
-        const dialog = dialogRef.current;
-        const opener = document.activeElement;
-        const closeModal = () => handlersRef.current.onClose();
-        function handleKeyDown(event) {
-            if (event.key === 'Escape') {
-                closeModal();
-            } else if (event.key === 'Tab') {
-                cycleFocus(dialog, event);
-            } else {
-                handlersRef.current.onKeyDown?.(event);
-            }
-        }
-
-        dialog.focus();
-        document.documentElement.classList.add('has-modal');
-        document.addEventListener('keydown', handleKeyDown);
-        history.pushState({ isModalOpen: true }, '');
-        window.addEventListener('popstate', closeModal);
-        return () => {
-            window.removeEventListener('popstate', closeModal);
-            if (history.state?.isModalOpen) {
-                history.back();
-            }
-            document.removeEventListener('keydown', handleKeyDown);
-            document.documentElement.classList.remove('has-modal');
-            opener.focus({ preventScroll: true });
-        };
-    }, []);
-
+    const dialogProps = useModal({ isOpen: true, label, onClose, onKeyDown });
     return (
         <div className="modal-backdrop" onClick={(event) => event.target === event.currentTarget && onClose()}>
-            <div ref={dialogRef} className={className} role="dialog" aria-modal="true" aria-label={label} tabIndex={-1}>
+            <div {...dialogProps} className={className}>
                 {children}
             </div>
         </div>
     );
-}
-
-function cycleFocus(dialog, event) {
-    event.preventDefault();
-    const elements = [...dialog.querySelectorAll(FOCUSABLE_SELECTOR)];
-    if (event.shiftKey) {
-        elements.reverse();
-    }
-    elements[(elements.indexOf(document.activeElement) + 1) % elements.length].focus();
 }

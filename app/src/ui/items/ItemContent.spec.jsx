@@ -29,6 +29,12 @@ describe('a video', () => {
         expect(screen.getByText('Can’t play this video')).toBeOnTheScreen();
     });
 
+    it('cannot enter the platform’s full-screen mode, which has no label', () => {
+        render(<ItemContent item={{ kind: 'video', source: SOURCE }} />);
+
+        expect(screen.getByTestId('video-view')).toHaveProp('fullscreenOptions', { enable: false });
+    });
+
     it('is loaded again by Try again', async () => {
         render(<ItemContent item={{ kind: 'video', source: SOURCE }} />);
         act(() => nativeState.videoPlayer.emit('statusChange', { status: 'error' }));

@@ -3,6 +3,9 @@ import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 
+// The platform's full-screen mode would show the video without its label.
+const FULLSCREEN_OPTIONS = { enable: false };
+
 /** Plays and seeks with the platform's own controls. */
 export function VideoPlayer({ item, onError }) {
     const player = useVideoPlayer(item.source);
@@ -22,7 +25,13 @@ export function VideoPlayer({ item, onError }) {
 
     return (
         <View style={styles.container}>
-            <VideoView player={player} nativeControls contentFit="contain" style={styles.video} />
+            <VideoView
+                player={player}
+                nativeControls
+                fullscreenOptions={FULLSCREEN_OPTIONS}
+                contentFit="contain"
+                style={styles.video}
+            />
         </View>
     );
 }
