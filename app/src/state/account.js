@@ -57,7 +57,9 @@ export async function connectAccount({ context, localAccount, token, onUserChang
     }
 
     async function requestTicket(recordId, kind) {
-        const [ticket] = await Promise.all([api.createTicket(kind), draftSync.createRecordIfAbsent(recordId)]);
+        const [ticket] = await queue.runUrgentCall(() =>
+            Promise.all([api.createTicket(kind), draftSync.createRecordIfAbsent(recordId)]),
+        );
         return ticket;
     }
 

@@ -13,10 +13,13 @@ const MAX_CHUNK_BYTES = 64 * MEGABYTE;
 export const VERIFICATION_PENDING = { code: 'verification-pending', message: 'The server is checking the file.' };
 
 /** Returns the tasks that send files by tus. A task sends one chunk, so a new photo overtakes a long video. */
-export function createFileUploader({ api, draftStore, draftSync, device, transfers }) {
+export function createFileUploader({ api, draftStore, draftSync, device, transfers, congestionGate }) {
     // `{ itemId, offset }` from the reply to the last chunk. Any other attempt asks the server for its offset.
     let continuation = null;
     let chunkBytes = INITIAL_CHUNK_BYTES;
+
+    const isPaused = () => congestionGate.store.getState().isPaused;
+    const isCancelled = (item) => isPaused() || !draftStore.getItem(item.id);
 
     function hasUnsentBytes(item) {
         return (
@@ -32,11 +35,13 @@ export function createFileUploader({ api, draftStore, draftSync, device, transfe
         const length = Math.min(chunkBytes, item.bytes - offset);
         const onProgress = (sentBytes) => transfers.setProgress(item.id, (offset + sentBytes) / item.bytes);
         const abortController = new AbortController();
-        const unsubscribe = draftStore.store.subscribe(({ items }) => {
-            if (!items[item.id]) {
+        function abortIfCancelled() {
+            if (isCancelled(item)) {
                 abortController.abort();
             }
-        });
+        }
+        const unsubscribeFromDrafts = draftStore.store.subscribe(abortIfCancelled);
+        const unsubscribeFromGate = congestionGate.store.subscribe(abortIfCancelled);
         transfers.setStatus(item.id, 'uploading');
         onProgress(0);
         try {
@@ -48,7 +53,8 @@ export function createFileUploader({ api, draftStore, draftSync, device, transfe
             chunkBytes = Math.max(Math.ceil(length / 2), MIN_CHUNK_BYTES);
             throw error;
         } finally {
-            unsubscribe();
+            unsubscribeFromDrafts();
+            unsubscribeFromGate();
         }
     }
 
@@ -75,6 +81,10 @@ export function createFileUploader({ api, draftStore, draftSync, device, transfe
                 draftStore.updateItem(item.id, { failure: FILE_MISSING });
                 return;
             }
+            if (isCancelled(item)) {
+                transfers.removeTransfer(item.id);
+                return;
+            }
             offset = await sendChunk(item, offset);
         }
         if (offset < item.bytes) {
@@ -88,7 +98,7 @@ export function createFileUploader({ api, draftStore, draftSync, device, transfe
         try {
             await continueUpload(item);
         } catch (error) {
-            if (!draftStore.getItem(item.id)) {
+            if (isCancelled(item)) {
                 transfers.removeTransfer(item.id);
                 return;
             }
@@ -102,6 +112,9 @@ export function createFileUploader({ api, draftStore, draftSync, device, transfe
     }
 
     function listUploadTasks() {
+        if (isPaused()) {
+            return [];
+        }
         const items = draftStore.listAllItems().filter(hasUnsentBytes);
         const videos = items.filter((item) => item.kind === 'video');
         const smallFiles = items.filter((item) => item.kind !== 'video');

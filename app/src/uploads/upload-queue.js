@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@waxmark/core';
 
 import { convertToAppError } from '../app-error.js';
 import { isDraftEditable } from '../state/drafts/draft-model.js';
+import { createCongestionGate } from './congestion-gate.js';
 import { createFileUploader, VERIFICATION_PENDING } from './file-uploader.js';
 import { createTaskLoop } from './task-loop.js';
 import { createTransfers } from './transfers.js';
@@ -12,7 +13,13 @@ import { createTransfers } from './transfers.js';
  */
 export function startUploadQueue({ api, draftStore, draftSync, recordChecks, device, environmentStore, signal }) {
     const transfers = createTransfers();
-    const fileUploader = createFileUploader({ api, draftStore, draftSync, device, transfers });
+    const congestionGate = createCongestionGate();
+    const { runUrgentCall } = congestionGate;
+    const fileUploader = createFileUploader({ api, draftStore, draftSync, device, transfers, congestionGate });
+
+    function listClaimTasks() {
+        return draftSync.listClaimTasks().map(({ key, run }) => ({ key, run: () => runUrgentCall(run) }));
+    }
 
     function handleTaskError(key, error) {
         const appError = convertToAppError(error, device.crashReports);
@@ -23,7 +30,7 @@ export function startUploadQueue({ api, draftStore, draftSync, recordChecks, dev
 
     const loops = [
         // The short backoff lets a claim use a brief return of the signal within its 10 minutes.
-        { listTasks: draftSync.listClaimTasks, maxBackoffMs: 5 * SECOND_MS },
+        { listTasks: listClaimTasks, maxBackoffMs: 5 * SECOND_MS },
         { listTasks: draftSync.listEditTasks, maxBackoffMs: 30 * SECOND_MS },
         { listTasks: fileUploader.listUploadTasks, maxBackoffMs: 30 * SECOND_MS },
         // A check makes the server hash the whole record.
@@ -56,14 +63,17 @@ export function startUploadQueue({ api, draftStore, draftSync, recordChecks, dev
         resetBackoff();
     }
 
-    const unsubscribe = draftStore.store.subscribe(() => loops.forEach((loop) => loop.runPendingTasks()));
+    const runPendingTasks = () => loops.forEach((loop) => loop.runPendingTasks());
+    const unsubscribe = draftStore.store.subscribe(runPendingTasks);
+    congestionGate.store.subscribe(runPendingTasks);
     signal.addEventListener('abort', () => {
         unsubscribe();
+        congestionGate.stop();
         loops.forEach((loop) => loop.stop());
     });
 
     // While the app was closed, another phone may have changed a draft, or a publish request may have completed.
     refreshAllDrafts();
 
-    return { transfers, resetBackoff, requestRefresh, refreshAllDrafts };
+    return { transfers, runUrgentCall, resetBackoff, requestRefresh, refreshAllDrafts };
 }
