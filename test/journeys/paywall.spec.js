@@ -32,6 +32,16 @@ describe('the Paywall', () => {
         expect(await loadAccount(user)).toMatchObject({ tier: 'pro' });
     });
 
+    it('shows Subscribe without scrolling on a small phone', async () => {
+        const viewport = { width: 320, height: 568 };
+        const page = await app.openApp({ server, user: await server.createUser('free'), viewport });
+
+        await openPaywall(page);
+
+        const { y, height } = await getButton(page, 'Subscribe').boundingBox();
+        expect(y + height).toBeLessThanOrEqual(viewport.height);
+    });
+
     it('buys the plan that is selected, at the price in the renewal wording', async () => {
         const { user, page } = await openPaywallAsFreeUser('succeed');
 

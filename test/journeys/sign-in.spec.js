@@ -28,6 +28,15 @@ describe('signing in', () => {
         expect(await getButton(page, 'New Record').isEnabled()).toBe(true);
     });
 
+    it('shows Create account without scrolling on a small phone', async () => {
+        const viewport = { width: 320, height: 568 };
+
+        const page = await app.openApp({ server, viewport });
+
+        const { y, height } = await getButton(page, 'Create account').boundingBox();
+        expect(y + height).toBeLessThanOrEqual(viewport.height);
+    });
+
     it('shows no error when the Google picker is cancelled', async () => {
         const page = await app.openApp({ server });
 

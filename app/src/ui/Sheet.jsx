@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, footer, children }) {
                 <ScrollView
                     alwaysBounceVertical={false}
                     keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
+                    contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
                 >
                     {children}
                 </ScrollView>
@@ -61,5 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
     },
     title: { flex: 1, paddingTop: 8 },
     content: { gap: 16, paddingHorizontal: SHAPE.screenPadding, paddingTop: 8, paddingBottom: 16 },
-    footer: { gap: 8, paddingHorizontal: SHAPE.screenPadding, paddingBottom: 16 },
+    contentAboveFooter: { paddingBottom: 4 },
+    footer: { gap: 8, paddingHorizontal: SHAPE.screenPadding, paddingTop: 12, paddingBottom: 16 },
 }));

@@ -10,6 +10,7 @@ import { Notice } from '../../ui/Notice.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { useAction } from '../../ui/use-action.js';
+import { useIsShortWindow } from '../../ui/use-is-short-window.js';
 import { AuthField, EmailField, SubmitButton } from './AuthFields.jsx';
 import { useAuthForm } from './use-auth-form.js';
 
@@ -17,6 +18,7 @@ export function SignInScreen({ navigation }) {
     const { google } = usePlatform();
     const { signInError } = useSession();
     const { signInWithPassword, signInWithGoogle } = useAuthActions();
+    const isShortWindow = useIsShortWindow();
     const googleSignIn = useAction(signInWithGoogle);
     const form = useAuthForm({
         schema: loginSchema,
@@ -39,10 +41,10 @@ export function SignInScreen({ navigation }) {
     }
 
     return (
-        <Screen contentStyle={styles.content}>
-            <View style={styles.introduction}>
-                <View style={styles.brand}>
-                    <Mark size={56} />
+        <Screen contentStyle={[styles.content, isShortWindow && styles.compactContent]}>
+            <View style={[styles.introduction, isShortWindow && styles.compactMargin]}>
+                <View style={[styles.brand, isShortWindow && styles.compactMargin]}>
+                    <Mark size={isShortWindow ? 40 : 56} />
                     <Text variant="title" color="brand" style={styles.brandName}>
                         Waxmark
                     </Text>
@@ -50,7 +52,7 @@ export function SignInScreen({ navigation }) {
                 <Text variant="display" role="heading">
                     Show it as it was.
                 </Text>
-                <Text color="secondaryText">
+                <Text variant={isShortWindow ? 'caption' : 'body'} color="secondaryText">
                     Photos, video, voice and notes, sealed into one link that reveals any change.
                 </Text>
             </View>
@@ -86,6 +88,8 @@ export function SignInScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     content: { justifyContent: 'center', paddingTop: 24 },
+    compactContent: { gap: 12, paddingTop: 16, paddingBottom: 8 },
+    compactMargin: { marginBottom: 4 },
     introduction: { gap: 4, marginBottom: 12 },
     brand: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 20 },
     // Newsreader's glyphs sit above the middle of their line box.

@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { createThemedStyles } from '../../ui/theme.js';
 import { useAnnouncement } from '../../ui/use-announcement.js';
+import { useIsShortWindow } from '../../ui/use-is-short-window.js';
 import { Offer } from './Offer.jsx';
 import { ProFeatures } from './ProFeatures.jsx';
 
@@ -19,6 +20,7 @@ const HEADLINES = {
 export function PaywallScreen({ navigation }) {
     const styles = useStyles();
     const { tier } = useSession();
+    const isShortWindow = useIsShortWindow();
     const { title, subtitle } = HEADLINES[tier];
     const isPro = tier === 'pro';
     useAnnouncement(isPro ? title : null);
@@ -28,7 +30,7 @@ export function PaywallScreen({ navigation }) {
             footer={isPro && <Button label="Continue" onPress={() => navigation.goBack()} />}
             contentStyle={isPro && styles.centeredContent}
         >
-            <View style={styles.panel}>
+            <View style={[styles.panel, isShortWindow && styles.compactPanel]}>
                 <View style={styles.headline}>
                     <Mark size={52} discColor="onBanner" letterColor="heroPanel" />
                     <View style={styles.titles}>
@@ -41,7 +43,7 @@ export function PaywallScreen({ navigation }) {
                     </View>
                 </View>
                 <View style={styles.rule} />
-                <ProFeatures />
+                <ProFeatures isCompact={isShortWindow} />
             </View>
             {!isPro && <Offer />}
         </Screen>
@@ -51,6 +53,7 @@ export function PaywallScreen({ navigation }) {
 const useStyles = createThemedStyles((colors) => ({
     centeredContent: { justifyContent: 'center' },
     panel: { gap: 16, padding: 20, borderRadius: 24, backgroundColor: colors.heroPanel },
+    compactPanel: { gap: 10, padding: 14 },
     headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
     titles: { maxWidth: '100%' },
     rule: { height: 1, backgroundColor: colors.onBanner, opacity: 0.2 },

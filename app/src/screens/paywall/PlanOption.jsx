@@ -19,31 +19,32 @@ export function PlanOption({ plan, isSelected, isDisabled, onSelect }) {
             style={[styles.option, isSelected && styles.selectedOption]}
             onPress={onSelect}
         >
-            <View style={[styles.radio, isSelected && styles.selectedRadio]} />
-            <View style={styles.labels}>
+            <View style={styles.heading}>
                 <Text variant="bodyStrong">{name}</Text>
-                <Text color={isSelected ? 'text' : 'secondaryText'} style={styles.price}>
-                    {price}
-                </Text>
+                <View style={[styles.radio, isSelected && styles.selectedRadio]} />
             </View>
+            <Text variant="caption" color={isSelected ? 'text' : 'secondaryText'}>
+                {price}
+            </Text>
         </Touchable>
     );
 }
 
 const useStyles = createThemedStyles((colors) => ({
     option: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        padding: 16,
+        flexGrow: 1,
+        flexShrink: 1,
+        minWidth: '48%',
+        gap: 2,
+        paddingHorizontal: 14,
+        paddingVertical: 10,
         borderWidth: 1,
         borderColor: colors.line,
         borderRadius: SHAPE.cardRadius,
         backgroundColor: colors.card,
     },
     selectedOption: { borderColor: colors.brand, boxShadow: `0 0 0 1px ${colors.brand}` },
-    radio: { width: 22, height: 22, borderWidth: 2, borderRadius: 11, borderColor: colors.outline },
-    selectedRadio: { borderWidth: 7, borderColor: colors.brand },
-    labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
-    price: { flexShrink: 1 },
+    radio: { width: 18, height: 18, borderWidth: 2, borderRadius: 9, borderColor: colors.outline },
+    selectedRadio: { borderWidth: 6, borderColor: colors.brand },
+    heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
 }));

@@ -23,13 +23,13 @@ const FEATURES = [
     { icon: faEyeSlash, label: 'No Waxmark branding' },
 ];
 
-export function ProFeatures() {
+export function ProFeatures({ isCompact }) {
     return (
-        <View role="list" style={styles.list}>
+        <View role="list" style={[styles.list, isCompact && styles.compactList]}>
             {FEATURES.map(({ icon, label }) => (
                 <View key={label} role="listitem" style={styles.feature}>
                     <Icon icon={icon} size={16} color="onBanner" style={styles.icon} />
-                    <Text color="onBanner" style={styles.label}>
+                    <Text color="onBanner" style={[styles.label, isCompact && styles.compactLabel]}>
                         {label}
                     </Text>
                 </View>
@@ -40,7 +40,9 @@ export function ProFeatures() {
 
 const styles = StyleSheet.create({
     list: { gap: 16, paddingVertical: 2 },
+    compactList: { gap: 6 },
     feature: { flexDirection: 'row', alignItems: 'center', gap: 12 },
     icon: { opacity: 0.75 },
     label: { flex: 1, fontSize: 15, lineHeight: 20 },
+    compactLabel: { fontSize: 14 },
 });

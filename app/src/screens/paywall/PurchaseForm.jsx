@@ -64,7 +64,7 @@ export function PurchaseForm({ plans }) {
 }
 
 const styles = StyleSheet.create({
-    form: { flexGrow: 1, gap: 12 },
-    plans: { flexGrow: 1, gap: 8 },
+    form: { gap: 12 },
+    plans: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
     links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 32, marginTop: -8 },
 });

@@ -1,7 +1,7 @@
 import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDraftActions } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
@@ -11,10 +11,8 @@ import { Notice } from '../../ui/Notice.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { useAction } from '../../ui/use-action.js';
+import { useIsShortWindow } from '../../ui/use-is-short-window.js';
 import { SealStamp } from './SealStamp.jsx';
-
-// Below this height the confirmation shrinks, so that Share is visible without scrolling.
-const SHORT_WINDOW_HEIGHT = 700;
 
 const CHECK_FAILURES = {
     unverifiable: {
@@ -33,7 +31,7 @@ const CHECK_FAILURES = {
 export function PublishedScreen({ navigation, route }) {
     const { recordId, link } = route.params;
     const { createDraft } = useDraftActions();
-    const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+    const isShortWindow = useIsShortWindow();
     const creation = useAction(async () => navigation.replace('Editor', { recordId: await createDraft() }));
 
     const footer = (
