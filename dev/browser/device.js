@@ -10,6 +10,7 @@ import { browserSharing } from './sharing.js';
 import { showToast } from './toast.js';
 import { createBrowserUploader } from './uploader.js';
 import { createBrowserVideoRecorder } from './video-recorder.js';
+import { createBrowserVideoThumbnail } from './video-thumbnail.js';
 
 /** Returns the browser's version of what app/src/device/create-device.js gives a phone. */
 export async function createBrowserDevice({ apiUrl }) {
@@ -35,6 +36,7 @@ export async function createBrowserDevice({ apiUrl }) {
             recordDevEvent({ type: 'crash-report', name, message, stack });
         }),
         videoRecorder: createBrowserVideoRecorder(),
+        createVideoThumbnail: createBrowserVideoThumbnail,
         photoEncoder: browserPhotoEncoder,
     };
 }

@@ -30,6 +30,7 @@ export function createDeviceSpies() {
             shareDownload: jest.fn(async () => {}),
             deleteDownloads: jest.fn(async () => {}),
         },
+        createVideoThumbnail: jest.fn(async (uri) => ({ uri: `${uri}.jpg` })),
         openSettings: jest.fn(async () => {}),
         crashReports: { reportError: jest.fn(), reportFailedCall: jest.fn() },
     };

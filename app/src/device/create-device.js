@@ -12,6 +12,7 @@ import { sharing } from './sharing.js';
 import { tokenStore } from './token-store.js';
 import { uploader } from './uploader.js';
 import { videoRecorder } from './video-recorder.js';
+import { createVideoThumbnail } from './video-thumbnail.js';
 
 /** Returns the `device` that App takes: all that it needs from the phone outside its screens. Call it once. */
 export function createDevice({ apiUrl, hasFirebase }) {
@@ -29,6 +30,7 @@ export function createDevice({ apiUrl, hasFirebase }) {
         openSettings: () => Linking.openSettings(),
         crashReports,
         videoRecorder,
+        createVideoThumbnail,
         photoEncoder,
     };
 }

@@ -26,12 +26,16 @@ export function getDowngradeMessage({ server }) {
     return server?.downgradeReason ? describeDowngrade(server.downgradeReason) : null;
 }
 
-/** Returns `{ source, thumbnailSource }`: the local file if there is one, or else the server's copy. */
+/**
+ * Returns `{ source, thumbnailSource }`: the local file if there is one, or else the server's copy. `localVideoUri` is
+ * set for a video whose thumbnail needs no download.
+ */
 export function getItemSources({ kind, fileName, server }, { api, device }) {
     const localSource = fileName ? { uri: device.files.getUri(fileName) } : null;
     return {
         source: localSource ?? api.buildOwnerSource(server?.originalUrl),
         thumbnailSource: kind === 'photo' ? (localSource ?? api.buildOwnerSource(server?.thumbnailUrl)) : null,
+        localVideoUri: kind === 'video' && localSource ? localSource.uri : null,
     };
 }
 

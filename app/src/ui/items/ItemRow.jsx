@@ -8,6 +8,9 @@ import { useHasLargeText } from '../use-has-large-text.js';
 import { describeCaptureTime, describeKind, describeOrigin, getNoteExcerpt } from './item-text.js';
 import { ItemThumbnail } from './ItemThumbnail.jsx';
 import { OriginLabel } from './OriginLabel.jsx';
+import { VideoThumbnail } from './VideoThumbnail.jsx';
+
+const THUMBNAIL_SIZE = 68;
 
 /**
  * The card of the item at `index`. `status` is text that follows the item's kind, and `children` go below it.
@@ -29,7 +32,11 @@ export function ItemRow({ item, index, status, trailing, footer, style, onPress,
                     onPress={onPress}
                 >
                     <View>
-                        <ItemThumbnail kind={item.kind} source={item.thumbnailSource} size={68} />
+                        {item.localVideoUri ? (
+                            <VideoThumbnail uri={item.localVideoUri} size={THUMBNAIL_SIZE} />
+                        ) : (
+                            <ItemThumbnail kind={item.kind} source={item.thumbnailSource} size={THUMBNAIL_SIZE} />
+                        )}
                         <View style={styles.number}>
                             <Text variant="badge" color="secondaryText" maxFontSizeMultiplier={1.5}>
                                 {index + 1}
