@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { linkPasswordSchema } from '@waxmark/core/inputs';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -44,9 +43,6 @@ export function PublishScreen({ navigation, route }) {
         defaultValues: { hasPassword: false, password: '', permanent: false },
     });
 
-    // The request cannot be cancelled, so the sheet stays open until its outcome is known.
-    usePreventRemove(isSealing && !link, () => {});
-
     useEffect(() => {
         if (link) {
             replaceEditor(navigation, { name: 'Published', params: { recordId, link } });
@@ -68,7 +64,7 @@ export function PublishScreen({ navigation, route }) {
 
     const sheetProps = { title: 'Seal and publish', onClose: () => navigation.goBack() };
     if (isSealing) {
-        return <SealingProgress />;
+        return <SealingProgress isPending={!link} />;
     }
 
     // After a lost reply the draft may turn out to be published, and sealing again is what returns its link.
