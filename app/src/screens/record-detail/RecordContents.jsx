@@ -54,15 +54,21 @@ export function RecordContents({ record, onRefresh }) {
                     {title}
                 </Text>
                 <Text variant="caption" color="secondaryText">
-                    Published {formatUtcDateTime(sealedAt)}
+                    Seal time: {formatUtcDateTime(sealedAt)}
                 </Text>
             </View>
+            <CheckNotice verdict={verdict} check={check} />
             {record.status === 'expired' ? (
                 <ExpiredLinkCard record={record} verdict={verdict} sealHash={sealHash} />
             ) : (
-                <LinkCard {...record} title={title} verdict={verdict} sealHash={sealHash} />
+                <LinkCard
+                    {...record}
+                    url={result?.url ?? record.url}
+                    title={title}
+                    verdict={verdict}
+                    sealHash={sealHash}
+                />
             )}
-            <CheckNotice verdict={verdict} check={check} />
             {(isChecking || verdict === 'sealed') && (
                 <ExportButtons recordId={record.id} isDisabled={isChecking} onSealBroken={check.recheck} />
             )}
