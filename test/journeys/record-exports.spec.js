@@ -8,7 +8,7 @@ import { useTestServer } from '../support/use-test-server.js';
 import { failRequests, getButton, openRecord, readText, readVerdict } from './steps/account-steps.js';
 
 const PDF_BUTTON = 'Share PDF report';
-const ZIP_BUTTON = 'Share Evidence ZIP';
+const ZIP_BUTTON = 'Share Originals and proof';
 
 /** Returns the shared file's bytes as Latin-1 text. */
 async function shareExport(page, buttonName) {

@@ -69,7 +69,7 @@ export function createExpiryReminderMessage({ records, totalCount, canExtend }) 
         {
             paragraph:
                 'Once a link expires, the people you sent it to can no longer open it. Nothing is deleted: you can ' +
-                'still view the record in the app, and share it as an evidence ZIP or a PDF report.',
+                'still view the record in the app, and share its PDF report or its ZIP of originals and proof.',
         },
         canExtend && {
             paragraph: `If you upgrade to Pro in the app, links that you published on Free stay open for ${LIMITS.pro.linkDays} days from then.`,

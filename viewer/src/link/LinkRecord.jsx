@@ -51,7 +51,7 @@ function CopyPanel({ session, reply }) {
             </div>
             <p className="caption">
                 {reply.expiresAt
-                    ? `This link closes on ${formatUtcDate(reply.expiresAt)}, or when its owner deletes it.`
+                    ? `This link expires on ${formatUtcDate(reply.expiresAt)}, and its owner can delete it sooner.`
                     : 'This link stays open until its owner deletes it.'}{' '}
                 The ZIP can still be{' '}
                 <a href="/verify" target="_blank" rel="noreferrer">

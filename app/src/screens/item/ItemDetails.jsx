@@ -35,7 +35,7 @@ export function ItemDetails({ item }) {
             {item.origin === 'live' && <Text variant="mono">{describeCaptureTime(item)}</Text>}
             {item.origin === 'attached' && (
                 <Text variant="caption" color="secondaryText">
-                    No time is claimed
+                    No claim about when it was {item.kind === 'note' ? 'written' : 'made'}.
                 </Text>
             )}
             {Boolean(item.downgradeMessage) && (

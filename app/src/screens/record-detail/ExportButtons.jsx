@@ -13,7 +13,7 @@ import { useAction } from '../../ui/use-action.js';
 
 const EXPORTS = [
     { format: 'pdf', icon: faFileLines, title: 'PDF report', hint: 'To print or file' },
-    { format: 'zip', icon: faFileZipper, title: 'Evidence ZIP', hint: 'Originals and proof' },
+    { format: 'zip', icon: faFileZipper, title: 'Originals and proof', hint: 'A ZIP to check offline' },
 ];
 
 /** An export checks the record again. `onSealBroken` is called if that check finds a change. */
@@ -36,6 +36,7 @@ export function ExportButtons({ recordId, isDisabled, onSealBroken }) {
                     <Touchable
                         key={format}
                         aria-label={`Share ${title}`}
+                        accessibilityHint={hint}
                         aria-busy={format === pendingFormat}
                         disabled={isDisabled || sharing.isPending}
                         style={[styles.button, isDisabled && styles.disabled]}
@@ -63,7 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
     button: {
         flexGrow: 1,
         flexShrink: 1,
-        minWidth: '48%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,
