@@ -19,7 +19,7 @@ export function DevControls({ apiUrl }) {
                     ))}
                 </select>
             </label>
-            <a href={`${apiUrl}/dev/mail`} target="_blank" rel="noreferrer">
+            <a href={`${apiUrl}/dev/inbox`} target="_blank" rel="noreferrer">
                 Local inbox
             </a>
         </aside>

@@ -57,6 +57,11 @@ export function createDevRoutes({ getApp, clock, inbox, localGoogle }) {
         response.json(inbox.mails.map(({ to, subject, text }) => ({ to, subject, text })));
     });
 
+    router.get('/dev/inbox', (request, response) => {
+        const mailTexts = inbox.mails.map(({ to, subject, text }) => `To: ${to}\nSubject: ${subject}\n\n${text}`);
+        response.type('text').send(mailTexts.join('\n----------\n\n') || 'No mail yet.');
+    });
+
     router.post('/dev/google/id-tokens', async (request, response) => {
         const { emailVerified, ...claims } = parseInput(googleAccountSchema, request.body);
         response.json({ idToken: await localGoogle.signIdToken({ ...claims, email_verified: emailVerified }) });

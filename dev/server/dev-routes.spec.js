@@ -27,6 +27,14 @@ describe('the /dev routes', () => {
         ]);
     });
 
+    it('show the inbox as text, with each code on a line of its own', async () => {
+        await requestSignUp(server, { email: 'reader@example.com' });
+
+        const response = await fetch(`${server.url}/dev/inbox`);
+
+        expect(await response.text()).toMatch(/^To: reader@example\.com\n.*\n +\d{6}\n/s);
+    });
+
     it('refuse to move the clock back', async () => {
         expect((await server.anonymous.request('POST', '/dev/clock', { advanceSec: -1 })).status).toBe(400);
     });
