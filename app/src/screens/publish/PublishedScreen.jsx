@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDraftActions } from '../../state/index.js';
 import { Button } from '../../ui/Button.jsx';
+import { Card } from '../../ui/Card.jsx';
 import { EmptyState } from '../../ui/EmptyState.jsx';
 import { LinkCard } from '../../ui/LinkCard.jsx';
 import { Notice } from '../../ui/Notice.jsx';
@@ -12,6 +13,7 @@ import { Screen } from '../../ui/Screen.jsx';
 import { Text } from '../../ui/Text.jsx';
 import { useAction } from '../../ui/use-action.js';
 import { useIsShortWindow } from '../../ui/use-is-short-window.js';
+import { VerdictBanner } from '../../ui/VerdictBanner.jsx';
 import { SealStamp } from './SealStamp.jsx';
 
 const CHECK_FAILURES = {
@@ -67,7 +69,13 @@ export function PublishedScreen({ navigation, route }) {
                     <Button label="View record" onPress={() => navigation.replace('RecordDetail', { recordId })} />
                 </EmptyState>
             )}
-            <LinkCard {...link} />
+            {link.verdict === 'tampered' ? (
+                <Card isPadded={false}>
+                    <VerdictBanner verdict="tampered" />
+                </Card>
+            ) : (
+                <LinkCard {...link} />
+            )}
         </Screen>
     );
 }
