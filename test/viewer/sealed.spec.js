@@ -65,6 +65,16 @@ describe('an intact record', () => {
         expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(record.sealHash);
     });
 
+    test('draws a note’s characters as they were typed, without the font’s substitutions', async () => {
+        const page = await openPage(record.url);
+
+        const ligatures = await page
+            .getByText(record.items[2].text)
+            .evaluate((note) => getComputedStyle(note).fontVariantLigatures);
+
+        expect(ligatures).toBe('no-contextual');
+    });
+
     test('says what it does not prove', async () => {
         const page = await openPage(record.url);
 

@@ -77,6 +77,9 @@ a {
     display: block;
     overflow: hidden;
     unicode-bidi: plaintext;
+
+    /* Inter would otherwise draw "5x7" as "5×7", and "->" as an arrow. */
+    font-variant-ligatures: no-contextual;
 }
 
 .secondary-text {
