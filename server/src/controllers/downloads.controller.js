@@ -1,7 +1,6 @@
-import { pipeline } from 'node:stream/promises';
+import { Controller, Dependencies, Get, Param, Req, Res } from '@nestjs/common';
 
-import { Controller, Dependencies, Get, Param, Res } from '@nestjs/common';
-
+import { computeZipBytes, writeZip } from '../exports/archive/zip-writer.js';
 import { createDisconnectSignal } from '../http/disconnect-signal.js';
 import { Public } from '../http/session.guard.js';
 import { Arguments } from '../http/validation.js';
@@ -21,10 +20,16 @@ export class DownloadsController {
     }
 
     @Get('evidence.zip')
-    @Arguments(Param('token'), Res())
-    async sendArchive(token, response) {
-        const { stream, sealHash } = await this.archives.createArchive(await this.mediaAccess.resolveDownload(token));
-        await pipeline(stream, response.attachment(buildFileName(sealHash, 'zip')));
+    @Arguments(Param('token'), Req(), Res())
+    async sendArchive(token, request, response) {
+        const archive = await this.archives.createArchive(await this.mediaAccess.resolveDownload(token));
+        response.set('Content-Length', await computeZipBytes(archive));
+        response.attachment(buildFileName(archive.sealHash, 'zip')).flushHeaders();
+        if (request.method === 'HEAD') {
+            response.end();
+            return;
+        }
+        await writeZip(archive, response);
     }
 
     @Get('report.pdf')

@@ -3,7 +3,12 @@ import { rm, writeFile } from 'node:fs/promises';
 import { downloadExport } from '@waxmark/test/support/downloads.js';
 import { createPhoto } from '@waxmark/test/support/photos.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
+import { Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
 import { beforeEach, describe, expect, it } from 'vitest';
+
+// The end of central directory record, which is the last part of a ZIP (APPNOTE.TXT, 4.3.16).
+const END_RECORD_SIGNATURE = 'PK\x05\x06';
+const END_RECORD_BYTES = 22;
 
 const server = useTestServer();
 let owner;
@@ -59,11 +64,40 @@ describe.each(['zip', 'pdf'])('the %s download', (format) => {
 
         expect(await getStatus()).toBe(409);
     });
+
+    it('is refused once a preview has been swapped', async () => {
+        await writeFile((await server.getStoredPaths(record.items[0].id)).preview, await createPhoto());
+
+        expect(await getStatus()).toBe(409);
+    });
+});
+
+describe('the ZIP', () => {
+    it('declares its length, so that a download shows progress', async () => {
+        const response = await server.anonymous.fetch(downloads.zip);
+        const zip = Buffer.from(await response.arrayBuffer());
+
+        expect(response.headers.get('Content-Length')).toBe(String(zip.length));
+        expect(zip.lastIndexOf(END_RECORD_SIGNATURE)).toBe(zip.length - END_RECORD_BYTES);
+    });
+
+    it('has no data descriptors, which streaming readers reject after stored entries', async () => {
+        const zip = await downloadExport(owner, record.id, 'zip');
+
+        const entries = await new ZipReader(new Uint8ArrayReader(zip)).getEntries();
+
+        expect(entries.map((entry) => entry.bitFlag.dataDescriptor)).toEqual(Array(9).fill(false));
+    });
+
+    it('answers HEAD without reading the originals', async () => {
+        await rm((await server.getStoredPaths(record.items[0].id)).original);
+
+        expect((await server.anonymous.request('HEAD', downloads.zip)).status).toBe(200);
+    });
 });
 
 describe.each([
     ['an original is swapped', async (paths) => writeFile(paths.original, await createPhoto())],
-    ['a preview is swapped', async (paths) => writeFile(paths.preview, await createPhoto())],
     ['an original is removed', (paths) => rm(paths.original)],
 ])('when %s after the open', (name, changeFiles) => {
     beforeEach(async () => changeFiles(await server.getStoredPaths(record.items[0].id)));

@@ -38,7 +38,7 @@ export class HashingPool {
     }
 
     /** Returns one result per entry of `objects`; see ObjectHasherService. Throws a 503 above `maxPassCount`. */
-    async runPass(objects, { signal, onProgress }) {
+    async runPass(objects, { signal, onProgress, includeCrc32 }) {
         signal?.throwIfAborted();
         if (this.#passCount >= this.#maxPassCount) {
             throw new ServiceUnavailableError('overloaded');
@@ -57,7 +57,7 @@ export class HashingPool {
         signal?.addEventListener('abort', abortPass);
         this.#passCount += 1;
         try {
-            const pendingResults = this.#runTasks(keys, state);
+            const pendingResults = this.#runTasks({ keys, state, includeCrc32 });
             reportProgress();
             const results = await pendingResults;
             signal?.throwIfAborted();
@@ -80,11 +80,12 @@ export class HashingPool {
     }
 
     /** Keeps at most one task per thread in the pool's FIFO queue, which schedules concurrent passes round-robin. */
-    async #runTasks(keys, state) {
+    async #runTasks({ keys, state, includeCrc32 }) {
+        const task = { keys, stateArrays: state.arrays, includeCrc32 };
         const results = [];
         const runTaskLoop = async () => {
             do {
-                for (const { index, result } of await this.#threads.run({ keys, stateArrays: state.arrays })) {
+                for (const { index, result } of await this.#threads.run(task)) {
                     results[index] = result;
                 }
             } while (state.hasUnclaimedObjects());

@@ -37,19 +37,20 @@ export class ObjectHasherService {
 
     /**
      * Reads every byte of `objects` (`[{ key, bytes }]`, where `bytes` is only a scheduling hint), and returns
-     * `[{ hash, version, bytes }]` in the same order. `hash` is hex, HASH_MISSING or HASH_UNREADABLE.
+     * `[{ hash, version, bytes }]` in the same order. `hash` is hex, HASH_MISSING or HASH_UNREADABLE. With
+     * `includeCrc32`, each result also has the object's `crc32`.
      *
      * `onProgress` receives `[{ hashedBytes, isDone }]` when the pass has been admitted, and then periodically.
      * Rejects with the reason of `signal` if that aborts, and with a 503 under overload.
      */
-    async hashObjects(objects, { signal, onProgress } = {}) {
-        const results = await this.runPassOnHealthyStore(objects, { signal, onProgress });
+    async hashObjects(objects, { onProgress, ...options } = {}) {
+        const results = await this.runPassOnHealthyStore(objects, { onProgress, ...options });
         if (!results.some(({ hash }) => hash === HASH_MISSING)) {
             return results;
         }
         // A disk can be unmounted and mounted again between two health checks, so an absence has to be seen twice.
         const missingObjects = objects.filter((object, index) => results[index].hash === HASH_MISSING);
-        const secondResults = await this.runPassOnHealthyStore(missingObjects, { signal });
+        const secondResults = await this.runPassOnHealthyStore(missingObjects, options);
         return objects.map((object, index) => secondResults[missingObjects.indexOf(object)] ?? results[index]);
     }
 

@@ -1,3 +1,5 @@
+import zlib from 'node:zlib';
+
 import { Dependencies, Injectable } from '@nestjs/common';
 import { buildLink, checkRecord, hashText } from '@waxmark/core';
 import { DataSource } from 'typeorm';
@@ -5,7 +7,6 @@ import { DataSource } from 'typeorm';
 import { KeyringService } from '../cryptography/keyring.service.js';
 import { verifySignature } from '../cryptography/signing-key.js';
 import { listArchiveEntries } from '../exports/archive/entries.js';
-import { createZipStream } from '../exports/archive/zip-stream.js';
 import { SETTINGS } from '../injection-tokens.js';
 import { LinkUnavailableError } from '../links/link-state.js';
 import { loadRecordSnapshot } from '../links/record-snapshot.js';
@@ -24,8 +25,8 @@ export class ArchiveService {
     }
 
     /**
-     * Returns `{ stream, sealHash }` for a record's evidence ZIP. The documents, rows and notes are checked first.
-     * The files are checked as they stream, so that the download starts at once.
+     * Returns `{ files, modifiedAt, sealHash }` for writeZip. The documents, rows, notes and previews are checked
+     * first. Each original is checked when it is opened and again as it streams, so that the download starts at once.
      */
     async createArchive(recordId) {
         const snapshot = await loadRecordSnapshot(this.dataSource, recordId);
@@ -51,11 +52,22 @@ export class ArchiveService {
             sealed,
             items,
         });
-        const stream = createZipStream(entries, {
-            modifiedAt: new Date(sealed.sealedAt),
-            streamObject: (entry) => this.verifiedObjects.streamObject(entry.key, entry.hash),
-        });
-        return { stream, sealHash: sealed.sealHash };
+        const previewEntries = entries.filter((entry) => entry.bytes === undefined);
+        const previews = await this.verifiedObjects.checkObjects(previewEntries);
+        const files = entries.map((entry) => ({
+            path: entry.path,
+            bytes: entry.bytes ?? previews[previewEntries.indexOf(entry)].bytes,
+            open: () => this.#openEntry(entry),
+        }));
+        return { files, modifiedAt: new Date(sealed.sealedAt), sealHash: sealed.sealHash };
+    }
+
+    async #openEntry(entry) {
+        if (entry.content) {
+            return { crc32: zlib.crc32(entry.content), chunks: [entry.content] };
+        }
+        const [{ crc32, version }] = await this.verifiedObjects.checkObjects([entry]);
+        return { crc32, chunks: this.verifiedObjects.streamObject(entry.key, entry.hash, version) };
     }
 }
 

@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 
 import { Dependencies, Injectable } from '@nestjs/common';
+import { HASH_UNREADABLE } from '@waxmark/core';
 
+import { ObjectHasherService } from '../hashing/object-hasher.service.js';
 import { ApiError, ServiceUnavailableError } from '../http/api-error.js';
 import { STORE } from '../storage/store.token.js';
 
@@ -14,17 +16,39 @@ export class SealMismatchError extends ApiError {
 
 /** Reads stored objects for anything that is derived from them, and hashes the very bytes that it hands out. */
 @Injectable()
-@Dependencies(STORE)
+@Dependencies(STORE, ObjectHasherService)
 export class VerifiedObjectsService {
-    constructor(store) {
+    constructor(store, objectHasher) {
         this.store = store;
+        this.objectHasher = objectHasher;
     }
 
-    /** Yields the object's chunks. The last one is withheld unless the whole object has `expectedHash`. */
-    async *streamObject(key, expectedHash) {
+    /**
+     * Hashes `objects` (`[{ key, hash, bytes }]`) in worker threads, and returns `[{ bytes, crc32, version }]`. Throws
+     * unless each has its `hash`. `bytes` is an optional scheduling hint.
+     */
+    async checkObjects(objects) {
+        const results = await this.objectHasher.hashObjects(
+            objects.map(({ key, bytes = 0 }) => ({ key, bytes })),
+            { includeCrc32: true },
+        );
+        if (results.some(({ hash }) => hash === HASH_UNREADABLE)) {
+            throw new ServiceUnavailableError('storage-unavailable');
+        }
+        if (results.some(({ hash }, index) => hash !== objects[index].hash)) {
+            throw new SealMismatchError();
+        }
+        return results;
+    }
+
+    /**
+     * Yields the object's chunks, of `version` if one is given. The last chunk is withheld unless the whole object has
+     * `expectedHash`.
+     */
+    async *streamObject(key, expectedHash, version) {
         const hash = createHash('sha256');
         let withheldChunk = Buffer.alloc(0);
-        for await (const chunk of this.#readChunks(key)) {
+        for await (const chunk of this.#readChunks(key, version)) {
             hash.update(chunk);
             yield withheldChunk;
             withheldChunk = chunk;
@@ -39,9 +63,9 @@ export class VerifiedObjectsService {
         return buffer(this.streamObject(key, expectedHash));
     }
 
-    async *#readChunks(key) {
+    async *#readChunks(key, version) {
         try {
-            const { stream } = await this.store.openObject(key);
+            const { stream } = await this.store.openObject(key, { version });
             yield* stream;
         } catch (error) {
             throw new ServiceUnavailableError('storage-unavailable', error);
