@@ -1,7 +1,6 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
-import { ApiClient, describeFile } from '../../support/api-client.js';
-import { createPhoto } from '../../support/photos.js';
+import { ApiClient } from '../../support/api-client.js';
 import { startServerProcess } from '../../support/server-process.js';
 import { describeEachStore } from '../../support/test-stores.js';
 
@@ -53,11 +52,8 @@ describeEachStore('two servers that started together, with requests alternating'
 
     it('let one ticket be claimed once', async () => {
         const drafts = await sendInParallel(20, () => owner.createDraft());
-        const claim = {
-            kind: 'photo',
-            ticketId: (await owner.createTicket()).id,
-            ...describeFile(await createPhoto()),
-        };
+        // A claim with a file would not race: the check of the storage cap runs one account's claims one at a time.
+        const claim = { kind: 'voice', ticketId: (await owner.createTicket('voice')).id };
 
         const items = await Promise.all(
             drafts.map((draft) => owner.requestOk('POST', '/items', { ...claim, recordId: draft.id })),
