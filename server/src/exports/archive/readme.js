@@ -13,7 +13,7 @@ export function buildReadme({ link, sealed }) {
 
 Link:        ${link}
 Fingerprint: ${sealed.sealHash}
-Sealed:      ${formatUtcDateTime(sealed.sealedAt)}
+Seal time:   ${formatUtcDateTime(sealed.sealedAt)}
 
 ${DISCLAIMER}
 
@@ -35,16 +35,18 @@ in serverCapturedAt. One whose origin is "attached" makes no claim about its tim
 
 CHECK IT WITH STANDARD TOOLS
 
-Paste the indented lines into a terminal, in this folder. They need sha256sum, curl
-and OpenSSL 3. Linux has them, as does Git Bash on Windows; on macOS, install
-coreutils and openssl. The record is intact only if all seven checks say OK.
+Unpack the ZIP into an empty folder, and paste the indented lines into a terminal
+there. They need sha256sum, curl and OpenSSL 3. Linux has them, as does Git Bash on
+Windows; on macOS, install coreutils and openssl. The record is intact only if all
+eight checks say OK.
 
 Anyone can edit a README, so read the commands first, and make sure that LINK is
 the link that you were sent.
 
     LINK='${link}'
     check() { if [ "$2" = "$3" ]; then echo "OK: $1"; else echo "FAILED: $1"; return 1; fi; }
-    hash_files() { find "$1" -type f ! -name '.DS_Store' ! -name Thumbs.db ! -name desktop.ini 2>/dev/null | sort | while IFS= read -r file; do sha256sum < "$file" | cut -c 1-64; done; }
+    list_files() { find "$1" ! -type d ! -path '*/__MACOSX/*' ! -name '._*' ! -name .DS_Store ! -iname Thumbs.db ! -iname desktop.ini 2>/dev/null | sort; }
+    hash_files() { list_files "$1" | while IFS= read -r file; do sha256sum < "$file" | cut -c 1-64; done; }
     read_field() { grep -o "\"$1\":\"[0-9a-f]*\"" "$2" | cut -d '"' -f 4; }
 
 1. The key is one that the link's server publishes. Anyone can make a key, so this
@@ -62,6 +64,7 @@ the link that you were sent.
 
     check 'the items match the manifest' "$(hash_files items)" "$(read_field contentHash manifest.json)"
     check 'the previews match the statement' "$(hash_files previews)" "$(read_field hash statement.json)"
+    check 'this folder holds no other files' '' "$(list_files . | grep -Evx './((items|previews)/[0-9]{3}\.[a-z0-9]+|manifest\.json|statement\.(json|sig)|public-key\.pem|README\.txt|SHA256SUMS|[^/]*\.zip)')"
 
 4. The manifest's hash is the fingerprint in the statement.
 

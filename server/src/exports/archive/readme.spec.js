@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { generateKeyPairSync, sign } from 'node:crypto';
-import { appendFile, copyFile, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { appendFile, copyFile, cp, mkdtemp, readdir, readFile, rename, rm, symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -71,7 +71,7 @@ describe('the commands in a ZIP’s README', () => {
     });
 
     it('pass on a real export', async () => {
-        expect(await runCommands()).toEqual({ exitCode: 0, stdout: expect.stringMatching(/^(OK: .+\n){7}$/) });
+        expect(await runCommands()).toEqual({ exitCode: 0, stdout: expect.stringMatching(/^(OK: .+\n){8}$/) });
     });
 
     it('pass on a record without previews', async () => {
@@ -80,10 +80,19 @@ describe('the commands in a ZIP’s README', () => {
         expect((await runCommands()).exitCode).toBe(0);
     });
 
-    it('pass after Finder has added its own file', async () => {
-        await writeFile(getPath('items/.DS_Store'), 'Finder');
+    it.each(['items/.DS_Store', 'items/._001.jpg', 'previews/Desktop.ini', 'record.zip'])(
+        'pass when unpacking has left %s behind',
+        async (name) => {
+            await writeFile(getPath(name), 'Not evidence');
 
-        expect((await runCommands()).exitCode).toBe(0);
+            expect((await runCommands()).exitCode).toBe(0);
+        },
+    );
+
+    it.each(['004.jpg', 'photos/004.jpg'])('fail once a photo is added as %s', async (name) => {
+        await cp(getPath('items/001.jpg'), getPath(name));
+
+        expect(await runCommands()).toEqual(buildFailure('this folder holds no other files'));
     });
 
     it.each(SEALED_FILES)('fail once %s is changed', async (name) => {
@@ -94,6 +103,7 @@ describe('the commands in a ZIP’s README', () => {
 
     it.each([
         ['added', () => copyFile(getPath('items/001.jpg'), getPath('items/004.jpg'))],
+        ['added as a symbolic link', () => symlink('001.jpg', getPath('items/004.jpg'))],
         ['removed', () => rm(getPath('items/003.txt'))],
         ['moved', () => rename(getPath('items/001.jpg'), getPath('items/004.jpg'))],
     ])('fail once an item is %s', async (name, changeFiles) => {
