@@ -18,6 +18,7 @@ import {
     setTextStyle,
     TEXT_STYLES,
     writeText,
+    writeUserText,
 } from './layout.js';
 
 const HEADER_HEIGHT = 64;
@@ -71,7 +72,7 @@ function writeNote(document, item) {
     writeHeader(document, item, MIN_TEXT_HEIGHT);
     const start = { pageIndex: getLastPageIndex(document), y: document.y };
     const text = markUnprintable(item.text.replace(LONG_WORD_SEGMENT, '$&\n'), 'body');
-    writeText(document, text, TEXT_STYLES.body, { x: LEFT + NOTE_INDENT, lineGap: 3 });
+    writeUserText(document, text, TEXT_STYLES.body, { x: LEFT + NOTE_INDENT, lineGap: 3 });
     const end = { pageIndex: getLastPageIndex(document), y: document.y };
 
     for (let pageIndex = start.pageIndex; pageIndex <= end.pageIndex; pageIndex += 1) {
@@ -102,7 +103,8 @@ function writeHeader(document, item, contentHeight) {
     if (item.origin === 'live') {
         writeText(document, formatUtcDateTime(item.serverCapturedAt), { ...TEXT_STYLES.mono, size: 9.5 }, timeOptions);
     } else {
-        writeText(document, 'No claim about when it was made', TEXT_STYLES.secondary, timeOptions);
+        const verb = item.kind === 'note' ? 'written' : 'made';
+        writeText(document, `No claim about when it was ${verb}`, TEXT_STYLES.secondary, timeOptions);
     }
     writeText(document, describeItem(item), TEXT_STYLES.secondary, { y: top + 32 });
     writeText(

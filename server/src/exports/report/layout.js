@@ -24,6 +24,11 @@ export function writeText(document, text, style, { x = LEFT, y = document.y, ...
     setTextStyle(document, style).text(text, x, y, { width: LEFT + CONTENT_WIDTH - x, ...options });
 }
 
+/** Like writeText, but without Inter's contextual alternates, which print `12x34` as `12×34` and `->` as an arrow. */
+export function writeUserText(document, text, style, options) {
+    writeText(document, text, style, { ...options, features: { calt: false } });
+}
+
 /** Starts a new page unless `height` points fit below the cursor. */
 export function reserveHeight(document, height) {
     if (document.y + height > document.page.maxY()) {

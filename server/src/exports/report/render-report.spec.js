@@ -79,6 +79,24 @@ describe('the PDF report', () => {
         expect(pages).toEqual([expect.stringContaining(sample), expect.stringContaining(sample)]);
     });
 
+    it('prints what was typed, where the font would substitute arrows and multiplication signs', async () => {
+        // A glyph is extracted as the text of its first use, so the real symbols come first.
+        const sample = '→ × Serial 12x34 -> hall';
+
+        const { pages } = await createReport('free', { title: `Д ${sample}`, items: [{ text: sample }] });
+
+        expect(pages).toEqual([expect.stringContaining(sample), expect.stringContaining(sample)]);
+    });
+
+    it.each([
+        ['line breaks', 'a\n'.repeat(39) + 'z'],
+        ['unprintable characters', '📦'.repeat(80)],
+    ])('keeps the summary on one page under a title full of %s', async (name, title) => {
+        const { pages } = await createReport('free', { title, items: [{ text: 'Note' }] });
+
+        expect(pages).toHaveLength(2);
+    });
+
     it('marks each character that it cannot print', async () => {
         const { text } = await createReport('free', { items: [{ text: 'Box 📦 水 \u202E42' }] });
 

@@ -2,12 +2,23 @@ import { describeItemCounts, formatUtcDateTime, SEAL_DOES_NOT_PROVE, SEAL_PROVES
 import QRCode from 'qrcode';
 
 import { canPrintText, markUnprintable } from './fonts.js';
-import { CONTENT_WIDTH, LEFT, PALETTE, reserveHeight, TEXT_STYLES, writeText } from './layout.js';
+import {
+    CONTENT_WIDTH,
+    LEFT,
+    PALETTE,
+    reserveHeight,
+    setTextStyle,
+    TEXT_STYLES,
+    writeText,
+    writeUserText,
+} from './layout.js';
 
 const PADDING = 16;
 const BANNER_HEIGHT = 58;
 const QR_CODE_SIZE = 104;
-const FACTS_HEIGHT = 210;
+
+// What the rest of the summary leaves free on the first page.
+const MAX_TITLE_HEIGHT = 104;
 
 const REPORT_NOTICE =
     'This is a report of a check. It is not itself sealed, and its pictures are reduced copies. To check the record ' +
@@ -17,14 +28,7 @@ const REPORT_NOTICE =
 /** Writes the first page: the verdict, the seal's facts, and what a seal does and does not prove. */
 export function writeSummary(document, { sealed, link, checkedAt }) {
     writeBanner(document, checkedAt);
-
-    // Newsreader has no Greek or Cyrillic.
-    const font = canPrintText(sealed.title.normalize('NFC'), 'title') ? 'title' : 'bold';
-    writeText(document, markUnprintable(sealed.title, font), {
-        font,
-        size: font === 'title' ? 26 : 21,
-        color: PALETTE.text,
-    });
+    writeTitle(document, sealed.title);
     writeText(
         document,
         describeItemCounts(sealed.items),
@@ -61,8 +65,21 @@ function writeBanner(document, checkedAt) {
     document.y = top + BANNER_HEIGHT + 24;
 }
 
+/** Line breaks become spaces, as in the viewer's heading. */
+function writeTitle(document, title) {
+    const singleLineTitle = title.normalize('NFC').replace(/[ \t\r\n\u2028\u2029]+/g, ' ');
+    // Newsreader has no Greek or Cyrillic.
+    const style = canPrintText(singleLineTitle, 'title')
+        ? { font: 'title', size: 26, color: PALETTE.text }
+        : { font: 'bold', size: 21, color: PALETTE.text };
+    const text = markUnprintable(singleLineTitle, style.font);
+    while (setTextStyle(document, style).heightOfString(text, { width: CONTENT_WIDTH }) > MAX_TITLE_HEIGHT) {
+        style.size -= 1;
+    }
+    writeUserText(document, text, style);
+}
+
 function writeFacts(document, { sealed, link, checkedAt }) {
-    reserveHeight(document, FACTS_HEIGHT);
     const top = document.y;
     const facts = [
         { caption: 'LINK', value: link, link },
