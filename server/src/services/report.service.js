@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { buildLink, MINUTE_MS } from '@waxmark/core';
+import { buildLink, MINUTE_MS, SECOND_MS } from '@waxmark/core';
 import { Semaphore } from 'async-mutex';
 import { Piscina } from 'piscina';
 
 import { fitPicture } from '../exports/report/pictures.js';
 import { ServiceUnavailableError } from '../http/api-error.js';
-import { SETTINGS } from '../injection-tokens.js';
+import { LOGGER, SETTINGS } from '../injection-tokens.js';
 import { LinkUnavailableError } from '../links/link-state.js';
 import { RecordCheckService } from './record-check.service.js';
 import { SealMismatchError, VerifiedObjectsService } from './verified-objects.service.js';
@@ -16,23 +16,35 @@ const MAX_PENDING_REPORTS = 8;
 // Half of libuv's thread pool, which also serves file reads.
 const MAX_CONCURRENT_PICTURES = 2;
 
+const RENDER_THREAD_COUNT = 2;
+
+// On Node 20, terminating a thread during an import can abort the process. Given with each task, and not to the pool,
+// this module is imported only within a task. No task is aborted, and a shutdown waits for those that are running.
+const RENDER_TASK = {
+    filename: new URL('../exports/report/render-report.js', import.meta.url).href,
+    name: 'renderReport',
+};
+
 @Injectable()
-@Dependencies(SETTINGS, RecordCheckService, VerifiedObjectsService)
+@Dependencies(SETTINGS, LOGGER, RecordCheckService, VerifiedObjectsService)
 export class ReportService {
     #pendingCount = 0;
     #pictureSemaphore = new Semaphore(MAX_CONCURRENT_PICTURES);
+    #renderSemaphore = new Semaphore(RENDER_THREAD_COUNT);
     #renderPool = new Piscina({
-        filename: new URL('../exports/report/render-report.js', import.meta.url).href,
-        name: 'renderReport',
         minThreads: 0,
-        maxThreads: 2,
+        maxThreads: RENDER_THREAD_COUNT,
         idleTimeout: 5 * MINUTE_MS,
+        closeTimeout: 10 * SECOND_MS,
+        // The workers load no decorators, so they do not need the parent's loader hooks.
+        execArgv: [],
     });
 
-    constructor(settings, recordCheck, verifiedObjects) {
+    constructor(settings, logger, recordCheck, verifiedObjects) {
         this.settings = settings;
         this.recordCheck = recordCheck;
         this.verifiedObjects = verifiedObjects;
+        this.#renderPool.on('error', (error) => logger.error({ err: error }, 'report worker failed'));
     }
 
     /** Checks a record afresh and returns `{ pdf, sealHash }`. Only a sealed record gets a report. */
@@ -49,7 +61,7 @@ export class ReportService {
     }
 
     onApplicationShutdown() {
-        return this.#renderPool.destroy();
+        return this.#renderPool.close();
     }
 
     async #checkRecord(recordId, signal) {
@@ -84,6 +96,10 @@ export class ReportService {
             checkedAt,
             branding: record.branding,
         };
-        return { pdf: await this.#renderPool.run(report, { signal }), sealHash: sealed.sealHash };
+        const pdf = await this.#renderSemaphore.runExclusive(() => {
+            signal.throwIfAborted();
+            return this.#renderPool.run(report, RENDER_TASK);
+        });
+        return { pdf, sealHash: sealed.sealHash };
     }
 }
