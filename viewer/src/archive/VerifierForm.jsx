@@ -31,7 +31,7 @@ export function VerifierForm({ initialInput, failureText, trustedKeys, onSubmit 
             <div>
                 <h1>Check a saved record</h1>
                 <p className="secondary-text">
-                    A record’s ZIP can be checked even after its link has closed. The check runs on this device, and
+                    A record’s ZIP can be checked even after its link has expired. The check runs on this device, and
                     nothing is uploaded.
                 </p>
             </div>
