@@ -1,6 +1,6 @@
 import { DISCLAIMER } from '@waxmark/core';
 import axe from 'axe-core';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
 import { captureWebScenes } from '../screenshots/web-scenes.js';
 import { launchChromium } from '../support/chromium.js';
@@ -43,15 +43,15 @@ function measureOverflowAtDoubleTextSize() {
     return overflowPx;
 }
 
-test('no state has an axe violation, in light or dark', () => {
+it('no state has an axe violation, in light or dark', () => {
     expect(audits.length).toBeGreaterThan(20);
     expect(audits.filter(({ violations }) => violations.length > 0)).toEqual([]);
 });
 
-test('no state overflows at 320 px with 200% text', () => {
+it('no state overflows at 320 px with 200% text', () => {
     expect(audits.filter(({ overflowPx }) => overflowPx > 0)).toEqual([]);
 });
 
-test('every state shows the disclaimer', () => {
+it('every state shows the disclaimer', () => {
     expect(audits.filter(({ hasDisclaimer }) => !hasDisclaimer)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
 import { HOUR_MS } from '@waxmark/core';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { FIREFOX_HEADERS } from '../server/links/link-helpers.js';
 import { createPhoto } from '../support/photos.js';
@@ -36,7 +36,7 @@ async function swapNextFile(page) {
 }
 
 describe('checking originals on this device', () => {
-    test('turns the banner red for an original swapped on its way', async () => {
+    it('turns the banner red for an original swapped on its way', async () => {
         const { page } = await openLoadedRecord();
         await swapNextFile(page);
 
@@ -46,7 +46,7 @@ describe('checking originals on this device', () => {
         expect(await getBanner(page).innerText()).toMatch(/^TAMPERED\s+Item 1 is not what was sealed/);
     });
 
-    test.each([
+    it.each([
         ['a dropped connection', (route) => route.abort()],
         ['a server error', (route) => route.fulfill({ status: 503 })],
         ['a Wi-Fi sign-in page', (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Sign in</h1>' })],
@@ -61,7 +61,7 @@ describe('checking originals on this device', () => {
         expect(await waitForVerdict(page)).toBe('SEALED');
     });
 
-    test('stops downloading on Cancel', async () => {
+    it('stops downloading on Cancel', async () => {
         const { page } = await openLoadedRecord();
         await page.route(MEDIA_URL_PATTERN, () => {});
         const [request] = await Promise.all([page.waitForRequest(MEDIA_URL_PATTERN), clickButton(page, CHECK_BUTTON)]);
@@ -75,7 +75,7 @@ describe('checking originals on this device', () => {
 });
 
 describe('opening again', () => {
-    test('renews lapsed addresses without a second receipt', async () => {
+    it('renews lapsed addresses without a second receipt', async () => {
         const { record, page } = await openLoadedRecord();
         await server.advanceClock(2 * 3600);
 
@@ -87,7 +87,7 @@ describe('opening again', () => {
         );
     });
 
-    test('finds a file that was replaced after the page opened', async () => {
+    it('finds a file that was replaced after the page opened', async () => {
         const { record, page } = await openLoadedRecord();
         await writeFile((await server.getStoredPaths(record.items[1].id)).original, await createPhoto());
 
@@ -96,7 +96,7 @@ describe('opening again', () => {
         await expect.poll(() => getBanner(page).innerText()).toMatch(/^TAMPERED\s+Item 2/);
     });
 
-    test('does not clear a mismatch that this device found', async () => {
+    it('does not clear a mismatch that this device found', async () => {
         const { page } = await openLoadedRecord();
         await swapNextFile(page);
         await clickButton(page, 'View photo 1 full screen');
@@ -108,7 +108,7 @@ describe('opening again', () => {
         expect(await waitForVerdict(page)).toBe('TAMPERED');
     });
 
-    test('replaces an hour-old verdict when the recipient returns to the tab', async () => {
+    it('replaces an hour-old verdict when the recipient returns to the tab', async () => {
         const { record, page } = await openLoadedRecord();
         await record.owner.requestOk('DELETE', `/records/${record.id}`);
 
@@ -118,7 +118,7 @@ describe('opening again', () => {
         await expect.poll(() => page.getByRole('main').innerText()).toContain('no longer available');
     });
 
-    test('replaces the verdict of a page restored from the back/forward cache', async () => {
+    it('replaces the verdict of a page restored from the back/forward cache', async () => {
         const { record, page } = await openLoadedRecord();
         await writeFile((await server.getStoredPaths(record.items[0].id)).original, await createPhoto());
 
@@ -136,7 +136,7 @@ describe('downloads, two hours after the page opened', () => {
         return opened;
     }
 
-    test('an original arrives under its numbered name', async () => {
+    it('an original arrives under its numbered name', async () => {
         const { record, page } = await openLapsedRecord();
 
         const { name, content } = await downloadFromLink(page, 'Download original', getItemCard(page, 2));
@@ -144,7 +144,7 @@ describe('downloads, two hours after the page opened', () => {
         expect([name, hash('sha256', content)]).toEqual(['002.jpg', record.items[1].contentHash]);
     });
 
-    test('the PDF arrives', async () => {
+    it('the PDF arrives', async () => {
         const { page } = await openLapsedRecord();
 
         const { name, content } = await downloadFromLink(page, 'PDF report');
@@ -153,7 +153,7 @@ describe('downloads, two hours after the page opened', () => {
         expect(content.toString('latin1', 0, 5)).toBe('%PDF-');
     });
 
-    test('the ZIP arrives', async () => {
+    it('the ZIP arrives', async () => {
         const { record, page } = await openLapsedRecord();
 
         const files = await unpackZip((await downloadFromLink(page, 'Originals and proof')).content);

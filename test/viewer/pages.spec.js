@@ -1,5 +1,5 @@
 import { buildViewer } from '@waxmark/viewer/build';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { useTestServer } from '../support/use-test-server.js';
 
@@ -17,32 +17,32 @@ async function requestAssets(encoding) {
     );
 }
 
-test.each(['br', 'gzip'])('the first view’s script and styles are under 50 KB with %s', async (encoding) => {
+it.each(['br', 'gzip'])('the first view’s script and styles are under 50 KB with %s', async (encoding) => {
     const replies = await requestAssets(encoding);
 
     expect(replies.map(({ headers }) => headers.get('Content-Encoding'))).toEqual([encoding, encoding]);
     expect(replies.reduce((sum, { headers }) => sum + Number(headers.get('Content-Length')), 0)).toBeLessThan(50_000);
 });
 
-test('a client without compression gets the same assets', async () => {
+it('a client without compression gets the same assets', async () => {
     const [[plainReply], [compressedReply]] = [await requestAssets('identity'), await requestAssets('br')];
 
     expect(plainReply.headers.has('Content-Encoding')).toBe(false);
     expect(plainReply.body).toBe(compressedReply.body);
 });
 
-test('assets are cached for good, per encoding', async () => {
+it('assets are cached for good, per encoding', async () => {
     const [{ headers }] = await requestAssets('br');
 
     expect(headers.get('Cache-Control')).toContain('immutable');
     expect(headers.get('Vary')).toContain('Accept-Encoding');
 });
 
-test.each(['absent.js', '..%2F..%2Fbuild.js', '%00.js'])('/assets/%s is not found', async (name) => {
+it.each(['absent.js', '..%2F..%2Fbuild.js', '%00.js'])('/assets/%s is not found', async (name) => {
     expect((await server.anonymous.request('GET', `/assets/${name}`)).status).toBe(404);
 });
 
-test('a record’s page is not cached, indexed or passed on as a referrer', async () => {
+it('a record’s page is not cached, indexed or passed on as a referrer', async () => {
     const { headers } = await server.anonymous.request('GET', '/v/any');
 
     expect(Object.fromEntries(headers)).toMatchObject({
@@ -52,7 +52,7 @@ test('a record’s page is not cached, indexed or passed on as a referrer', asyn
     });
 });
 
-test('a record’s page runs no inline or foreign script, and cannot be framed', async () => {
+it('a record’s page runs no inline or foreign script, and cannot be framed', async () => {
     const { headers } = await server.anonymous.request('GET', '/v/any');
 
     expect(headers.get('Content-Security-Policy').split('; ')).toEqual(
@@ -60,12 +60,12 @@ test('a record’s page runs no inline or foreign script, and cannot be framed',
     );
 });
 
-test('crawlers are kept to the home and privacy pages', async () => {
+it('crawlers are kept to the home and privacy pages', async () => {
     expect(await server.anonymous.requestOk('GET', '/robots.txt')).toMatch(/Allow: \/privacy\n.*Disallow: \/\n$/s);
     expect((await server.anonymous.request('GET', '/')).headers.has('X-Robots-Tag')).toBe(false);
 });
 
-test('the verifier holds the server’s current and retired keys', async () => {
+it('the verifier holds the server’s current and retired keys', async () => {
     const { keys } = await server.anonymous.requestOk('GET', '/.well-known/waxmark-keys.json');
 
     const html = await server.anonymous.requestOk('GET', '/verify');
@@ -73,14 +73,14 @@ test('the verifier holds the server’s current and retired keys', async () => {
     expect(/<meta name="trusted-keys" content="(.*?)"/.exec(html)[1]).toBe(`${keys[0]},${RETIRED_KEY}`);
 });
 
-test.each([
+it.each([
     ['/', 'href="/verify"'],
     ['/privacy', 'IP Geolocation by DB-IP'],
 ])('%s holds %s', async (pagePath, expectedHtml) => {
     expect(await server.anonymous.requestOk('GET', pagePath)).toContain(expectedHtml);
 });
 
-test('the server keeps serving whole pages while two builds run', async () => {
+it('the server keeps serving whole pages while two builds run', async () => {
     let isBuilding = true;
     const builds = Promise.all([buildViewer(), buildViewer()]).finally(() => (isBuilding = false));
     const statuses = new Set();

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@waxmark/core';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { useViewer } from './use-viewer.js';
 import { clickButton, OPEN_URL_PATTERN, submitPassword, waitForHeading, waitForVerdict } from './viewer-steps.js';
@@ -18,7 +18,7 @@ function getFormError(page) {
     return page.locator('form').getByRole('alert').innerText();
 }
 
-test('the right password opens the record from the keyboard alone', async () => {
+it('the right password opens the record from the keyboard alone', async () => {
     const page = await openProtectedRecord();
 
     await page.keyboard.type(PASSWORD);
@@ -27,7 +27,7 @@ test('the right password opens the record from the keyboard alone', async () => 
     expect(await waitForVerdict(page)).toBe('SEALED');
 });
 
-test('an empty password costs no attempt', async () => {
+it('an empty password costs no attempt', async () => {
     const page = await openProtectedRecord();
 
     await clickButton(page, 'Open record');
@@ -37,7 +37,7 @@ test('an empty password costs no attempt', async () => {
     expect(await getFormError(page)).toBe('Wrong password. 4 attempts left.');
 });
 
-test.each([
+it.each([
     [`${PASSWORD} `, 'space'],
     [`\u200E${PASSWORD}`, 'invisible character'],
     ['Sam’s flat', 'curly quote'],
@@ -49,7 +49,7 @@ test.each([
     expect(await getFormError(page)).toContain(expectedCause);
 });
 
-test('a double tap costs one attempt', async () => {
+it('a double tap costs one attempt', async () => {
     const page = await openProtectedRecord();
     const heldRoutes = [];
     await page.route(OPEN_URL_PATTERN, (route) => heldRoutes.push(route));
@@ -63,7 +63,7 @@ test('a double tap costs one attempt', async () => {
     expect(heldRoutes).toHaveLength(1);
 });
 
-test('five wrong passwords start a 15-minute countdown, after which the prompt returns', async () => {
+it('five wrong passwords start a 15-minute countdown, after which the prompt returns', async () => {
     const page = await openProtectedRecord();
     await page.clock.install();
     for (let attempt = 1; attempt <= 5; attempt += 1) {
@@ -80,7 +80,7 @@ test('five wrong passwords start a 15-minute countdown, after which the prompt r
     expect(await waitForVerdict(page)).toBe('SEALED');
 });
 
-test.each([
+it.each([
     [2, 'The original matches on this device.'],
     [13, PROMPT_TITLE],
 ])('using the page %i hours later gives "%s"', async (hourCount, expectedText) => {

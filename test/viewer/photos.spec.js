@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createPhoto } from '../support/photos.js';
 import { useViewer } from './use-viewer.js';
@@ -15,7 +15,7 @@ beforeAll(async () => {
 });
 
 describe('previews', () => {
-    test('load only near the screen', async () => {
+    it('load only near the screen', async () => {
         const page = await openPage(record.url);
         await page.getByAltText('Photo 2').waitFor();
         await page.waitForLoadState('networkidle');
@@ -26,7 +26,7 @@ describe('previews', () => {
         await expect.poll(() => page.getByAltText(`Photo ${PHOTO_COUNT}`).count()).toBe(1);
     });
 
-    test('take the same space before and after a Retry loads them', async () => {
+    it('take the same space before and after a Retry loads them', async () => {
         const page = await openPage();
         await page.route(MEDIA_URL_PATTERN, (route) => route.abort());
         await page.goto(record.url);
@@ -51,14 +51,14 @@ describe('the full-screen view', () => {
         return { page, dialog, getScale: async () => (await dialog.getByRole('img').boundingBox()).width / 390 };
     }
 
-    test('shows the original under its label', async () => {
+    it('shows the original under its label', async () => {
         const { dialog } = await openFirstPhoto();
 
         expect(await dialog.innerText()).toContain('CAPTURED LIVE');
         await expect.poll(() => dialog.getByRole('img').evaluate((image) => image.naturalHeight)).toBe(2400);
     });
 
-    test('shows a transparent photo on white, where dark writing can be read', async () => {
+    it('shows a transparent photo on white, where dark writing can be read', async () => {
         const create = { width: 400, height: 300, channels: 4, background: 'transparent' };
         const { url } = await publishRecord({ items: [{ content: await sharp({ create }).png().toBuffer() }] });
         const { page } = await openFirstPhoto({}, url);
@@ -68,7 +68,7 @@ describe('the full-screen view', () => {
         expect([...(await sharp(screenshot).removeAlpha().raw().toBuffer())]).toEqual([255, 255, 255]);
     });
 
-    test('changes the label together with the photo', async () => {
+    it('changes the label together with the photo', async () => {
         const { page, dialog } = await openFirstPhoto();
 
         await page.keyboard.press('ArrowRight');
@@ -77,7 +77,7 @@ describe('the full-screen view', () => {
         expect(await dialog.innerText()).toMatch(/^2\s+Attached/);
     });
 
-    test('zooms with the button and the keyboard, and fits again on a double click', async () => {
+    it('zooms with the button and the keyboard, and fits again on a double click', async () => {
         const { page, getScale } = await openFirstPhoto();
 
         await clickButton(page, 'Zoom in');
@@ -88,7 +88,7 @@ describe('the full-screen view', () => {
         expect(await getScale()).toBe(1);
     });
 
-    test('zooms with a pinch', async () => {
+    it('zooms with a pinch', async () => {
         const { page, getScale } = await openFirstPhoto({ hasTouch: true });
         const devTools = await page.context().newCDPSession(page);
         const sendTouches = (type, offsets) =>
@@ -104,7 +104,7 @@ describe('the full-screen view', () => {
         await expect.poll(getScale).toBeCloseTo(3);
     });
 
-    test('keeps the focus inside, and returns it to the photo on Escape', async () => {
+    it('keeps the focus inside, and returns it to the photo on Escape', async () => {
         const { page } = await openFirstPhoto();
         const focusedNames = [];
 
@@ -116,7 +116,7 @@ describe('the full-screen view', () => {
         expect(focusedNames).toEqual(['Close', 'Zoom in', 'Next photo', 'Close', 'View photo 1 full screen']);
     });
 
-    test('closes on Back without leaving the record', async () => {
+    it('closes on Back without leaving the record', async () => {
         const { page, dialog } = await openFirstPhoto();
 
         await page.goBack();
@@ -127,7 +127,7 @@ describe('the full-screen view', () => {
 });
 
 describe('printing', () => {
-    test('the browser’s own command prints photos that were never scrolled to', async () => {
+    it('the browser’s own command prints photos that were never scrolled to', async () => {
         const page = await openPage(record.url);
         await waitForVerdict(page);
 
@@ -136,7 +136,7 @@ describe('printing', () => {
         expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(PHOTO_COUNT);
     });
 
-    test('an empty response while printing does not turn the banner red', async () => {
+    it('an empty response while printing does not turn the banner red', async () => {
         const page = await openPage();
         await page.route(MEDIA_URL_PATTERN, (route) =>
             route.request().resourceType() === 'xhr' ? route.fulfill({ contentType: 'image/jpeg' }) : route.continue(),
@@ -149,7 +149,7 @@ describe('printing', () => {
         expect(await waitForVerdict(page)).toBe('SEALED');
     });
 
-    test('the Print button loads every photo first', async () => {
+    it('the Print button loads every photo first', async () => {
         const page = await openPage(record.url);
         await page.evaluate(() => {
             window.print = () =>

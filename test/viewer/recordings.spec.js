@@ -1,5 +1,5 @@
 import { formatUtcDateTime } from '@waxmark/core';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { readMediaFixture } from '../support/media-fixtures.js';
 import { useViewer } from './use-viewer.js';
@@ -27,7 +27,7 @@ function getCurrentTime(page) {
     return page.locator('audio, video').evaluate((media) => media.currentTime);
 }
 
-test.each(['voice.m4a', 'voice.webm'])('the voice note %s plays', async (fixtureName) => {
+it.each(['voice.m4a', 'voice.webm'])('the voice note %s plays', async (fixtureName) => {
     const page = await openPage((await publishRecording('voice', fixtureName)).url);
 
     await clickButton(page, 'Play voice note 1');
@@ -35,7 +35,7 @@ test.each(['voice.m4a', 'voice.webm'])('the voice note %s plays', async (fixture
     await expect.poll(() => getCurrentTime(page)).toBeGreaterThan(0);
 });
 
-test('a voice note plays on from where the slider is moved to', async () => {
+it('a voice note plays on from where the slider is moved to', async () => {
     const page = await openPage(longVoiceRecord.url);
 
     await page.getByRole('slider').fill('300');
@@ -46,7 +46,7 @@ test('a voice note plays on from where the slider is moved to', async () => {
     expect(await getItemCard(page, 1).innerText()).toMatch(/5:\d\d \/ 10:00/);
 });
 
-test.each(['video.mp4', 'video-rotated.mov', 'video.webm'])('the video %s seeks', async (fixtureName) => {
+it.each(['video.mp4', 'video-rotated.mov', 'video.webm'])('the video %s seeks', async (fixtureName) => {
     const page = await openPage((await publishRecording('video', fixtureName)).url);
     await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(0);
 
@@ -66,7 +66,7 @@ describe('a video in full screen', () => {
         record = await publishRecord({ tier: 'pro', items: [video] });
     });
 
-    test('keeps its label and time', async () => {
+    it('keeps its label and time', async () => {
         const page = await openPage(record.url);
 
         await clickButton(page, 'View video 1 full screen');
@@ -76,7 +76,7 @@ describe('a video in full screen', () => {
         expect(dialogText).toContain(formatUtcDateTime(record.items[0].serverCapturedAt));
     });
 
-    test('keeps its playback position on the way in and out', async () => {
+    it('keeps its playback position on the way in and out', async () => {
         const page = await openPage(record.url);
         await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBeGreaterThan(0);
         await page.getByRole('slider').fill('1');
@@ -87,7 +87,7 @@ describe('a video in full screen', () => {
         expect(await getCurrentTime(page)).toBe(1);
     });
 
-    test('is not offered by the browser’s own controls, which show no label', async () => {
+    it('is not offered by the browser’s own controls, which show no label', async () => {
         const page = await openPage(record.url);
 
         const modes = await page
@@ -98,7 +98,7 @@ describe('a video in full screen', () => {
     });
 });
 
-test('a video that the browser cannot play is offered as a file, and stays SEALED', async () => {
+it('a video that the browser cannot play is offered as a file, and stays SEALED', async () => {
     const record = await publishRecording('video', 'video.mp4');
     const page = await openPage();
     // Whether Chromium decodes HEVC depends on the machine, so this reproduces its symptom: sound and no picture.
@@ -110,7 +110,7 @@ test('a video that the browser cannot play is offered as a file, and stays SEALE
     expect(await waitForVerdict(page)).toBe('SEALED');
 });
 
-test('a recording in a format that the browser refuses says so', async () => {
+it('a recording in a format that the browser refuses says so', async () => {
     const page = await openPage();
     await page.route(MEDIA_URL_PATTERN, (route) => route.fulfill({ contentType: 'audio/mp4', body: 'unknown format' }));
 
@@ -119,7 +119,7 @@ test('a recording in a format that the browser refuses says so', async () => {
     await expect.poll(() => getItemCard(page, 1).innerText()).toContain('This browser can’t play this voice note');
 });
 
-test('a recording that failed to load plays after Retry', async () => {
+it('a recording that failed to load plays after Retry', async () => {
     const page = await openPage();
     await page.route(MEDIA_URL_PATTERN, (route) => route.abort());
     await page.goto(longVoiceRecord.url);
@@ -131,7 +131,7 @@ test('a recording that failed to load plays after Retry', async () => {
     await expect.poll(() => getCurrentTime(page)).toBeGreaterThan(0);
 });
 
-test('a recording first reached after its address has lapsed still plays', async () => {
+it('a recording first reached after its address has lapsed still plays', async () => {
     const page = await openPage(
         (await publishRecording('voice', 'voice-63s.m4a', [{ text: 'line\n'.repeat(200) }])).url,
     );
@@ -146,7 +146,7 @@ test('a recording first reached after its address has lapsed still plays', async
     await expect.poll(() => getCurrentTime(page)).toBeGreaterThan(0);
 });
 
-test('a recording resumes at the same time after an error in mid-play', async () => {
+it('a recording resumes at the same time after an error in mid-play', async () => {
     const page = await openPage(longVoiceRecord.url);
     await page.getByRole('slider').fill('300');
     await clickButton(page, 'Play voice note 1');

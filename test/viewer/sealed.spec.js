@@ -1,5 +1,5 @@
 import { DISCLAIMER, formatShortFingerprint, formatUtcDateTime, SEAL_DOES_NOT_PROVE } from '@waxmark/core';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { PLAIN_HTTP_HOST, removeNewerApis, useViewer } from './use-viewer.js';
 import { clickButton, getItemCard, waitForHeading, waitForVerdict } from './viewer-steps.js';
@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 
 describe('an intact record', () => {
-    test('shows SEALED, its title and the disclaimer', async () => {
+    it('shows SEALED, its title and the disclaimer', async () => {
         const page = await openPage(record.url);
 
         expect(await waitForVerdict(page)).toBe('SEALED');
@@ -20,7 +20,7 @@ describe('an intact record', () => {
         expect(await page.getByRole('contentinfo').innerText()).toContain(DISCLAIMER);
     });
 
-    test('labels a live item with the server time, in UTC and in local time', async () => {
+    it('labels a live item with the server time, in UTC and in local time', async () => {
         const page = await openPage(record.url, { timezoneId: 'Asia/Kolkata' });
         const { serverCapturedAt } = record.items[0];
         const localTime = new Date(serverCapturedAt).toLocaleTimeString('en-GB', { timeZone: 'Asia/Kolkata' });
@@ -32,7 +32,7 @@ describe('an intact record', () => {
         expect(text).toContain(`${localTime} your time (GMT+5:30)`);
     });
 
-    test('labels an attached item and gives it no time, even in its details', async () => {
+    it('labels an attached item and gives it no time, even in its details', async () => {
         const card = getItemCard(await openPage(record.url), 2);
 
         await clickButton(card, 'Photo details');
@@ -41,7 +41,7 @@ describe('an intact record', () => {
         expect(await card.innerText()).not.toMatch(/CAPTURED LIVE|\d:\d\d/);
     });
 
-    test('gives both server times and the hash in a live item’s details', async () => {
+    it('gives both server times and the hash in a live item’s details', async () => {
         const card = getItemCard(await openPage(record.url), 1);
         const [item] = record.items;
 
@@ -55,7 +55,7 @@ describe('an intact record', () => {
         ]);
     });
 
-    test('shows and copies its whole fingerprint on a tap', async () => {
+    it('shows and copies its whole fingerprint on a tap', async () => {
         const page = await openPage(record.url, { permissions: ['clipboard-read', 'clipboard-write'] });
 
         await clickButton(page, formatShortFingerprint(record.sealHash));
@@ -65,7 +65,7 @@ describe('an intact record', () => {
         expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(record.sealHash);
     });
 
-    test('draws a note’s characters as they were typed, without the font’s substitutions', async () => {
+    it('draws a note’s characters as they were typed, without the font’s substitutions', async () => {
         const page = await openPage(record.url);
 
         const ligatures = await page
@@ -75,7 +75,7 @@ describe('an intact record', () => {
         expect(ligatures).toBe('no-contextual');
     });
 
-    test('says what it does not prove', async () => {
+    it('says what it does not prove', async () => {
         const page = await openPage(record.url);
 
         await clickButton(page, 'What this does and doesn’t prove');
@@ -83,7 +83,7 @@ describe('an intact record', () => {
         expect(await page.getByRole('dialog').innerText()).toContain(SEAL_DOES_NOT_PROVE[0]);
     });
 
-    test('is checked over plain HTTP, with only the APIs of Safari 15 and no other host', async () => {
+    it('is checked over plain HTTP, with only the APIs of Safari 15 and no other host', async () => {
         const url = new URL(record.url.replace('127.0.0.1', PLAIN_HTTP_HOST));
         const page = await openPage();
         const requestedOrigins = new Set();
@@ -101,7 +101,7 @@ describe('an intact record', () => {
 });
 
 describe('a link from a messenger', () => {
-    test.each(['.', '/', ').', '/).', '%E2%80%8B', '%20Sent%20from%20my%20phone', '?fbclid=x#top', '&utm_source=x'])(
+    it.each(['.', '/', ').', '/).', '%E2%80%8B', '%20Sent%20from%20my%20phone', '?fbclid=x#top', '&utm_source=x'])(
         'opens with %s appended',
         async (suffix) => {
             const page = await openPage(record.url + suffix);
@@ -111,7 +111,7 @@ describe('a link from a messenger', () => {
         },
     );
 
-    test('that was cut short asks for the whole link', async () => {
+    it('that was cut short asks for the whole link', async () => {
         const page = await openPage(record.url.slice(0, -3));
 
         await waitForHeading(page, 'This record is no longer available');
@@ -123,7 +123,7 @@ describe('a link from a messenger', () => {
 describe('branding', () => {
     const getIconUrl = (page) => page.locator('link[rel="icon"]').getAttribute('href');
 
-    test('a Free record has the footer, the name in its title and the mark as its icon', async () => {
+    it('a Free record has the footer, the name in its title and the mark as its icon', async () => {
         const page = await openPage(record.url);
 
         await page.getByRole('link', { name: 'Sealed with Waxmark' }).waitFor();
@@ -132,7 +132,7 @@ describe('branding', () => {
         expect(await getIconUrl(page)).toContain('path');
     });
 
-    test('a Pro record has no name or mark anywhere', async () => {
+    it('a Pro record has no name or mark anywhere', async () => {
         const page = await openPage((await publishRecord({ tier: 'pro' })).url);
 
         await waitForVerdict(page);
@@ -141,7 +141,7 @@ describe('branding', () => {
         expect(await getIconUrl(page)).not.toContain('path');
     });
 
-    test('the page that link previews read is unbranded, and the same for every link', async () => {
+    it('the page that link previews read is unbranded, and the same for every link', async () => {
         const html = await server.anonymous.requestOk('GET', record.url);
 
         expect(html).not.toMatch(/waxmark/i);
@@ -150,7 +150,7 @@ describe('branding', () => {
 });
 
 describe('the owner’s text', () => {
-    test('stays text when it looks like markup', async () => {
+    it('stays text when it looks like markup', async () => {
         const markup = '</title><img src=x onerror=alert(1)><b>bold</b> &amp;';
         const page = await openPage((await publishRecord({ title: markup, items: [{ text: markup }] })).url);
 
@@ -160,14 +160,14 @@ describe('the owner’s text', () => {
         expect(await page.locator('img, b').count()).toBe(0);
     });
 
-    test('keeps its line breaks and spaces', async () => {
+    it('keeps its line breaks and spaces', async () => {
         const text = 'Meter:   048213\n\n  Keys: 2';
         const page = await openPage((await publishRecord({ items: [{ text }] })).url);
 
         expect(await getItemCard(page, 1).innerText()).toContain(text);
     });
 
-    test('cannot move a label or a count with direction overrides', async () => {
+    it('cannot move a label or a count with direction overrides', async () => {
         async function measureLabels(prefix) {
             const { url } = await publishRecord({
                 title: `${prefix}Flat`,

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { DISCLAIMER, MINUTE_MS } from '@waxmark/core';
 import { ObjectHasherService } from '@waxmark/server/src/hashing/object-hasher.service.js';
 import { MARKER_KEY } from '@waxmark/server/src/storage/object-keys.js';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createPhoto } from '../support/photos.js';
 import { substituteReply, useViewer } from './use-viewer.js';
@@ -29,7 +29,7 @@ async function getReply(record) {
     return (await server.anonymous.openLink(record.slug)).body;
 }
 
-test('the page shows progress, and no verdict or content, while the server is hashing', async () => {
+it('the page shows progress, and no verdict or content, while the server is hashing', async () => {
     const hasher = server.app.get(ObjectHasherService);
     const hashObjects = hasher.hashObjects.bind(hasher);
     let resumePass;
@@ -50,7 +50,7 @@ test('the page shows progress, and no verdict or content, while the server is ha
 });
 
 describe('a change on the server', () => {
-    test('names and withholds the replaced item, and keeps the others', async () => {
+    it('names and withholds the replaced item, and keeps the others', async () => {
         const record = await publishRecord();
         await writeFile((await server.getStoredPaths(record.items[0].id)).original, await createPhoto());
 
@@ -64,7 +64,7 @@ describe('a change on the server', () => {
         expect(await getItemCard(page, 1).locator('img, a, time').count()).toBe(0);
     });
 
-    test('says that a missing item was removed', async () => {
+    it('says that a missing item was removed', async () => {
         const record = await publishRecord();
         await rm((await server.getStoredPaths(record.items[1].id)).original);
 
@@ -73,7 +73,7 @@ describe('a change on the server', () => {
         expect(await getItemCard(page, 2).innerText()).toContain('Removed after sealing');
     });
 
-    test('a deleted record is no longer available', async () => {
+    it('a deleted record is no longer available', async () => {
         const record = await publishRecord();
         await record.owner.requestOk('DELETE', `/records/${record.id}`);
 
@@ -92,7 +92,7 @@ describe('a change between the server and the page', () => {
         return page;
     }
 
-    test('a swapped note is caught and never shown', async () => {
+    it('a swapped note is caught and never shown', async () => {
         const reply = await getReply(intactRecord);
         reply.items[2].text = 'No keys were returned.';
 
@@ -102,21 +102,21 @@ describe('a change between the server and the page', () => {
         expect(await page.content()).not.toContain('No keys were returned.');
     });
 
-    test('an item left out of the reply is caught', async () => {
+    it('an item left out of the reply is caught', async () => {
         const reply = await getReply(intactRecord);
         reply.items.shift();
 
         expect(await waitForVerdict(await openWithReply(reply))).toBe('TAMPERED');
     });
 
-    test('another record’s whole reply is caught, and nothing of it is shown', async () => {
+    it('another record’s whole reply is caught, and nothing of it is shown', async () => {
         const page = await openWithReply(await getReply(await publishRecord({ title: 'Another flat' })));
 
         expect(await waitForVerdict(page)).toBe('TAMPERED');
         expect(await page.content()).not.toMatch(/Another flat|<article|waxmark/i);
     });
 
-    test('a swapped preview is caught before it is shown', async () => {
+    it('a swapped preview is caught before it is shown', async () => {
         const record = await publishRecord({ items: [{}] });
         const reply = await getReply(record);
         const body = await createPhoto();
@@ -138,7 +138,7 @@ describe('a change between the server and the page', () => {
 });
 
 describe('the load error', () => {
-    test('broken storage gives no verdict, and Retry recovers', async () => {
+    it('broken storage gives no verdict, and Retry recovers', async () => {
         const markerPath = path.join(server.settings.store.directory, MARKER_KEY);
         const page = await openPage();
         await rename(markerPath, `${markerPath}.moved`);
@@ -154,7 +154,7 @@ describe('the load error', () => {
         expect(await waitForVerdict(page)).toBe('SEALED');
     });
 
-    test.each([
+    it.each([
         ['a proxy’s error page', { status: 502, contentType: 'text/html', body: '<h1>Bad gateway</h1>' }],
         ['a proxy’s own 404', { status: 404, contentType: 'text/html', body: '<h1>Not found</h1>' }],
         ['a rate limit', { status: 429, json: { code: 'rate-limited' } }],
@@ -169,7 +169,7 @@ describe('the load error', () => {
         expect(await page.getByRole('heading').innerText()).toBe(LOAD_ERROR_TITLE);
     });
 
-    test('a connection that stays silent for a minute gives it', async () => {
+    it('a connection that stays silent for a minute gives it', async () => {
         const page = await openPage();
         await page.clock.install();
         await page.route(OPEN_URL_PATTERN, () => {});
@@ -180,7 +180,7 @@ describe('the load error', () => {
         await expect.poll(() => page.getByRole('heading').innerText()).toBe(LOAD_ERROR_TITLE);
     });
 
-    test('a record signed with an unpublished key is not shown', async () => {
+    it('a record signed with an unpublished key is not shown', async () => {
         const page = await openPage();
         await page.route('**/waxmark-keys.json', (route) => route.fulfill({ json: { keys: ['0'.repeat(64)] } }));
 

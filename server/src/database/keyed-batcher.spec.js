@@ -1,16 +1,16 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { KeyedBatcher } from './keyed-batcher.js';
 
 const doubleValues = async (values) => values.map((value) => value * 2);
 
-test('each caller gets the result for its own value', async () => {
+it('each caller gets the result for its own value', async () => {
     const batcher = new KeyedBatcher(doubleValues);
 
     expect(await Promise.all([1, 2, 3].map((value) => batcher.submitValue('a', value)))).toEqual([2, 4, 6]);
 });
 
-test('only calls with the same key that arrive during a batch are combined', async () => {
+it('only calls with the same key that arrive during a batch are combined', async () => {
     const runBatch = vi.fn(doubleValues);
     const batcher = new KeyedBatcher(runBatch);
 
@@ -19,7 +19,7 @@ test('only calls with the same key that arrive during a batch are combined', asy
     expect(runBatch.mock.calls.map(([values]) => values)).toEqual([[0], [2], [1, 3]]);
 });
 
-test('a failed batch does not fail the next one', async () => {
+it('a failed batch does not fail the next one', async () => {
     const batcher = new KeyedBatcher(vi.fn(doubleValues).mockRejectedValueOnce(new Error('failed')));
 
     const outcomes = await Promise.allSettled([batcher.submitValue('a', 1), batcher.submitValue('a', 2)]);

@@ -1,10 +1,10 @@
 import os from 'node:os';
 
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { HashingPool } from './hashing-pool.js';
 
-test('a server that stops just after its start lets its threads finish loading before it ends them', async () => {
+it('a server that stops just after its start lets its threads finish loading before it ends them', async () => {
     const events = [];
     process.once('worker', (thread) => {
         thread.once('message', () => events.push('loaded'));

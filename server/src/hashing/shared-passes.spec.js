@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { SharedPasses } from './shared-passes.js';
 
@@ -11,7 +11,7 @@ function createManualPasses() {
     return { sharedPasses, passes };
 }
 
-test('a caller that arrives during a pass gets the result of the next one', async () => {
+it('a caller that arrives during a pass gets the result of the next one', async () => {
     let passCount = 0;
     const sharedPasses = new SharedPasses(async () => (passCount += 1));
 
@@ -20,7 +20,7 @@ test('a caller that arrives during a pass gets the result of the next one', asyn
     expect(results).toEqual([1, 2, 2]);
 });
 
-test('passes over different keys do not wait for each other', () => {
+it('passes over different keys do not wait for each other', () => {
     const { sharedPasses, passes } = createManualPasses();
 
     sharedPasses.joinNextPass('a');
@@ -29,7 +29,7 @@ test('passes over different keys do not wait for each other', () => {
     expect(passes).toHaveLength(2);
 });
 
-test('a failed pass does not fail the callers of the next one', async () => {
+it('a failed pass does not fail the callers of the next one', async () => {
     const sharedPasses = new SharedPasses(vi.fn().mockRejectedValueOnce(new Error('failed')).mockResolvedValue('ok'));
 
     const outcomes = await Promise.allSettled([sharedPasses.joinNextPass('a'), sharedPasses.joinNextPass('a')]);
@@ -37,7 +37,7 @@ test('a failed pass does not fail the callers of the next one', async () => {
     expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
 });
 
-test('a shared pass is aborted only when its last caller leaves', async () => {
+it('a shared pass is aborted only when its last caller leaves', async () => {
     const { sharedPasses, passes } = createManualPasses();
     const controllers = [new AbortController(), new AbortController()];
     const firstResult = sharedPasses.joinNextPass('a');
@@ -52,7 +52,7 @@ test('a shared pass is aborted only when its last caller leaves', async () => {
     await outcomes;
 });
 
-test('a pass whose callers have all left never starts', async () => {
+it('a pass whose callers have all left never starts', async () => {
     const { sharedPasses, passes } = createManualPasses();
     const controller = new AbortController();
     const results = [sharedPasses.joinNextPass('a'), sharedPasses.joinNextPass('a', { signal: controller.signal })];
@@ -64,7 +64,7 @@ test('a pass whose callers have all left never starts', async () => {
     expect(passes).toHaveLength(1);
 });
 
-test('a waiting caller is not shown the running pass’s progress as its own', () => {
+it('a waiting caller is not shown the running pass’s progress as its own', () => {
     const { sharedPasses, passes } = createManualPasses();
     const waitingCaller = { onProgress: vi.fn(), onWait: vi.fn() };
     sharedPasses.joinNextPass('a');

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { HashingPool } from '@waxmark/server/src/hashing/hashing-pool.js';
 import { MARKER_KEY } from '@waxmark/server/src/storage/object-keys.js';
-import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { useTestServer } from '../../support/use-test-server.js';
 import { waitUntil } from '../../support/wait-until.js';
@@ -46,7 +46,7 @@ async function makeUnreadable(file) {
     await symlink(file, file);
 }
 
-test('a disk that is not mounted is unverifiable, and the record is sealed again once it is back', async () => {
+it('a disk that is not mounted is unverifiable, and the record is sealed again once it is back', async () => {
     const record = await owner.publishRecord();
 
     const reply = await runWithUnmountedDisk(() => openRecord(server, record));
@@ -55,7 +55,7 @@ test('a disk that is not mounted is unverifiable, and the record is sealed again
     expect((await openRecord(server, record)).verdict).toBe('sealed');
 });
 
-test('a disk that is unmounted only while the files are read does not accuse the record', async () => {
+it('a disk that is unmounted only while the files are read does not accuse the record', async () => {
     const record = await owner.publishRecord();
     const { runPass } = HashingPool.prototype;
     const spy = vi.spyOn(HashingPool.prototype, 'runPass').mockImplementationOnce(function (objects, options) {
@@ -66,7 +66,7 @@ test('a disk that is unmounted only while the files are read does not accuse the
     expect((await openRecord(server, record)).verdict).toBe('sealed');
 });
 
-test('a half-restored store, which has no marker yet, is unverifiable', async () => {
+it('a half-restored store, which has no marker yet, is unverifiable', async () => {
     const record = await owner.publishRecord();
     await truncate((await server.getStoredPaths(record.items[0].id)).original, 100);
 
@@ -75,7 +75,7 @@ test('a half-restored store, which has no marker yet, is unverifiable', async ()
     expect(reply.verdict).toBe('unverifiable');
 });
 
-test('a store with another installation’s marker is unverifiable, even though the files match', async () => {
+it('a store with another installation’s marker is unverifiable, even though the files match', async () => {
     const record = await owner.publishRecord();
 
     const reply = await runWithChangedMarker(
@@ -86,7 +86,7 @@ test('a store with another installation’s marker is unverifiable, even though 
     expect(reply.verdict).toBe('unverifiable');
 });
 
-test.each(['original', 'preview'])('a read error on the %s is unverifiable', async (objectName) => {
+it.each(['original', 'preview'])('a read error on the %s is unverifiable', async (objectName) => {
     const record = await owner.publishRecord();
 
     await makeUnreadable((await server.getStoredPaths(record.items[1].id))[objectName]);
@@ -98,7 +98,7 @@ test.each(['original', 'preview'])('a read error on the %s is unverifiable', asy
     });
 });
 
-test('a read error on one file does not hide a change to another', async () => {
+it('a read error on one file does not hide a change to another', async () => {
     const record = await owner.publishRecord();
 
     await makeUnreadable((await server.getStoredPaths(record.items[0].id)).original);
@@ -107,7 +107,7 @@ test('a read error on one file does not hide a change to another', async () => {
     expect((await openRecord(server, record)).verdict).toBe('tampered');
 });
 
-test('a record that is deleted and purged during the pass is unavailable, not tampered', async () => {
+it('a record that is deleted and purged during the pass is unavailable, not tampered', async () => {
     const record = await owner.publishRecord();
     wrapNextPass(server, async (runPass) => {
         await owner.requestOk('DELETE', `/records/${record.id}`);
@@ -120,7 +120,7 @@ test('a record that is deleted and purged during the pass is unavailable, not ta
     expect(await server.anonymous.openLink(record.slug)).toMatchObject({ status: 404, body: { code: 'unavailable' } });
 });
 
-test('a media address asks the client to retry while the disk is not mounted', async () => {
+it('a media address asks the client to retry while the disk is not mounted', async () => {
     const { items } = await openRecord(server, await owner.publishRecord());
 
     const { status, headers } = await runWithUnmountedDisk(() => server.anonymous.request('GET', items[0].url));

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { checkOpenReply } from '@waxmark/core';
 import { createDatabaseIfAbsent, runQuery } from '@waxmark/dev/server/database.js';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { createTestInstallation, startTestServer } from '../../support/test-server.js';
 import { openRecord } from './link-helpers.js';
@@ -41,7 +41,7 @@ async function openAndCheck(record) {
     return checkOpenReply({ slug: record.slug, reply, trustedKeys: await fetchPublishedKeys() });
 }
 
-test.each(['publicRecord', 'lockedRecord'])(
+it.each(['publicRecord', 'lockedRecord'])(
     'the first release’s %s is SEALED after all migrations and a change of key',
     async (recordName) => {
         const { title, sealHash } = expected[recordName];
@@ -53,7 +53,7 @@ test.each(['publicRecord', 'lockedRecord'])(
     },
 );
 
-test('the first release’s photos, voice and video download unchanged', async () => {
+it('the first release’s photos, voice and video download unchanged', async () => {
     const { items } = await openAndCheck(expected.publicRecord);
     const fileItems = items.filter(({ url }) => url !== null);
 
@@ -64,7 +64,7 @@ test('the first release’s photos, voice and video download unchanged', async (
     }
 });
 
-test('new records are signed with the new key, which is published ahead of the retired one', async () => {
+it('new records are signed with the new key, which is published ahead of the retired one', async () => {
     const owner = await server.createUser();
 
     const { sealed } = await openAndCheck(await owner.publishRecord());

@@ -7,7 +7,7 @@ import {
     OPEN_RATE_LIMIT,
 } from '@waxmark/server/src/services/link-open.service.js';
 import { RecordCheckService } from '@waxmark/server/src/services/record-check.service.js';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { useTestServer } from '../../support/use-test-server.js';
 import { waitUntil } from '../../support/wait-until.js';
@@ -34,7 +34,7 @@ async function publishHugeRecord() {
     return record;
 }
 
-test('opens that arrive during a pass share the next one, and so see a change that the first pass missed', async () => {
+it('opens that arrive during a pass share the next one, and so see a change that the first pass missed', async () => {
     const record = await owner.publishRecord();
     const checkSpy = vi.spyOn(server.app.get(RecordCheckService), 'checkStoredRecord');
     onTestFinished(() => checkSpy.mockRestore());
@@ -53,7 +53,7 @@ test('opens that arrive during a pass share the next one, and so see a change th
     expect(passSpy).toHaveBeenCalledTimes(2);
 });
 
-test('a viewer who leaves stops their pass', async () => {
+it('a viewer who leaves stops their pass', async () => {
     const record = await publishHugeRecord();
     const controller = new AbortController();
     const response = await openWithProgress(server, record, { signal: controller.signal });
@@ -67,7 +67,7 @@ test('a viewer who leaves stops their pass', async () => {
     expect((await server.anonymous.openLink(record.slug)).status).toBe(200);
 });
 
-test('a server with too many opens in progress refuses the next one, and recovers when they end', async () => {
+it('a server with too many opens in progress refuses the next one, and recovers when they end', async () => {
     const [hugeRecord, smallRecord] = await Promise.all([publishHugeRecord(), owner.publishRecord()]);
     const controllers = Array.from({ length: MAX_ACTIVE_OPEN_COUNT }, () => new AbortController());
     // Started through the service, because this many sockets can exceed the limit on open files.
@@ -98,11 +98,11 @@ describe('while the most large records that a server admits are being checked', 
     });
     afterAll(() => Promise.all(responses.map((response) => response.body.cancel())));
 
-    test('a small record does not wait for them', async () => {
+    it('a small record does not wait for them', async () => {
         expect((await openRecord(server, await owner.publishRecord())).verdict).toBe('sealed');
     });
 
-    test('one more large record gets a 503 with Retry-After, and leaves no receipt', async () => {
+    it('one more large record gets a 503 with Retry-After, and leaves no receipt', async () => {
         const record = await publishHugeRecord();
 
         const { status, body, headers } = await server.anonymous.openLink(record.slug, {}, FIREFOX_HEADERS);
@@ -121,7 +121,7 @@ describe('the rate limit', () => {
         await server.runQuery('UPDATE rate_limits SET "useCount" = $2 WHERE name = $1', [name, maxCount]);
     }
 
-    test('an office behind one address can open a link 600 times in a minute', async () => {
+    it('an office behind one address can open a link 600 times in a minute', async () => {
         const record = await owner.publishRecord();
         const replies = [];
 
@@ -132,7 +132,7 @@ describe('the rate limit', () => {
         expect(replies.filter(({ status }) => status === 200)).toHaveLength(600);
     });
 
-    test('an address over the limit is refused until its Retry-After has passed', async () => {
+    it('an address over the limit is refused until its Retry-After has passed', async () => {
         const record = await owner.publishRecord();
         await exhaustRateLimit('203.0.113.2', record);
 
@@ -142,7 +142,7 @@ describe('the rate limit', () => {
         expect((await openFrom('203.0.113.2', record)).status).toBe(200);
     });
 
-    test('an address over the limit leaves others alone', async () => {
+    it('an address over the limit leaves others alone', async () => {
         const record = await owner.publishRecord();
         await exhaustRateLimit('203.0.113.3', record);
 

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createPhoto } from '../../support/photos.js';
 import { startTestServer } from '../../support/test-server.js';
@@ -35,7 +35,7 @@ function getAddressStatuses({ items: [item], downloads }) {
 }
 
 describe('a media address', () => {
-    test('gives the original bytes, which are not to be cached, changed, sniffed or indexed', async () => {
+    it('gives the original bytes, which are not to be cached, changed, sniffed or indexed', async () => {
         const { content, url } = await publishAndOpenPhoto();
 
         const { body, headers } = await download(url);
@@ -51,7 +51,7 @@ describe('a media address', () => {
         });
     });
 
-    test('gives the sealed preview under its own type', async () => {
+    it('gives the sealed preview under its own type', async () => {
         const { reply } = await publishAndOpenPhoto();
 
         const { body, headers } = await download(reply.items[0].previewUrl);
@@ -62,7 +62,7 @@ describe('a media address', () => {
         });
     });
 
-    test('downloads under a plain numbered name', async () => {
+    it('downloads under a plain numbered name', async () => {
         const { url } = await publishAndOpenPhoto();
 
         const { headers } = await download(`${url}?download=1`);
@@ -70,7 +70,7 @@ describe('a media address', () => {
         expect(headers['content-disposition']).toBe('attachment; filename="001.png"');
     });
 
-    test('answers HEAD with the length', async () => {
+    it('answers HEAD with the length', async () => {
         const { content, url } = await publishAndOpenPhoto();
 
         expect(await download(url, { method: 'HEAD' })).toMatchObject({
@@ -79,7 +79,7 @@ describe('a media address', () => {
         });
     });
 
-    test('works on another server', async () => {
+    it('works on another server', async () => {
         const { url } = await publishAndOpenPhoto();
         const otherServer = await startTestServer({ installation: server.installation, clock: server.clock });
         onTestFinished(() => otherServer.close());
@@ -87,7 +87,7 @@ describe('a media address', () => {
         expect((await otherServer.anonymous.request('GET', url)).status).toBe(200);
     });
 
-    test('cannot be edited at any character', async () => {
+    it('cannot be edited at any character', async () => {
         const { url } = await publishAndOpenPhoto();
         const statuses = new Set();
 
@@ -99,7 +99,7 @@ describe('a media address', () => {
         expect([...statuses]).toEqual([404]);
     });
 
-    test('cannot be made from a token with another purpose', async () => {
+    it('cannot be made from a token with another purpose', async () => {
         const { reply } = await publishAndOpenPhoto();
 
         for (const token of [reply.visit, reply.downloads.zip.split('/')[2]]) {
@@ -109,7 +109,7 @@ describe('a media address', () => {
 });
 
 describe('the addresses of an open', () => {
-    test('last one hour', async () => {
+    it('last one hour', async () => {
         const { reply } = await publishAndOpenPhoto();
 
         await server.advanceClock(55 * 60);
@@ -118,7 +118,7 @@ describe('the addresses of an open', () => {
         expect(await getAddressStatuses(reply)).toEqual([404, 404, 404, 404]);
     });
 
-    test('stop working at deletion, before the purge has run', async () => {
+    it('stop working at deletion, before the purge has run', async () => {
         const { record, reply } = await publishAndOpenPhoto();
 
         await server.runQuery(`UPDATE records SET status = 'deleted', "deletedAt" = now() WHERE id = $1`, [record.id]);
@@ -126,7 +126,7 @@ describe('the addresses of an open', () => {
         expect(await getAddressStatuses(reply)).toEqual([404, 404, 404, 404]);
     });
 
-    test('stop working when the link expires', async () => {
+    it('stop working when the link expires', async () => {
         const { record, reply } = await publishAndOpenPhoto();
 
         await server.runQuery('UPDATE records SET "expiresAt" = $2 WHERE id = $1', [record.id, server.clock.now()]);
@@ -134,7 +134,7 @@ describe('the addresses of an open', () => {
         expect(await getAddressStatuses(reply)).toEqual([404, 404, 404, 404]);
     });
 
-    test.each([
+    it.each([
         ['edited, with its size and modification time kept', flipBit],
         ['removed', rm],
     ])('do not serve a file that was %s after it was hashed', async (name, changeFile) => {
@@ -154,7 +154,7 @@ describe('byte ranges', () => {
         photo = await publishAndOpenPhoto();
     });
 
-    test.each([
+    it.each([
         ['bytes=0-1', () => [0, 1]],
         ['bytes=5-5', () => [5, 5]],
         ['bytes=100-', (size) => [100, size - 1]],
@@ -170,7 +170,7 @@ describe('byte ranges', () => {
         expect(body.equals(photo.content.subarray(start, end + 1))).toBe(true);
     });
 
-    test.each([
+    it.each([
         ['that starts at the end', (size) => `bytes=${size}-`],
         ['that starts beyond any number', () => `bytes=${'9'.repeat(400)}-`],
         ['of the last zero bytes', () => 'bytes=-0'],
@@ -181,18 +181,12 @@ describe('byte ranges', () => {
         });
     });
 
-    test.each([
-        'bytes=',
-        'bytes=-',
-        'bytes=9-3',
-        'bytes=a-b',
-        'bytes=--1',
-        'bytes=1.5-2',
-        'lines=0-1',
-        'bytes=0-1,4-5',
-    ])('"%s" is ignored, and gives the whole file', async (range) => {
-        const { status, body } = await downloadRange(range);
+    it.each(['bytes=', 'bytes=-', 'bytes=9-3', 'bytes=a-b', 'bytes=--1', 'bytes=1.5-2', 'lines=0-1', 'bytes=0-1,4-5'])(
+        '"%s" is ignored, and gives the whole file',
+        async (range) => {
+            const { status, body } = await downloadRange(range);
 
-        expect([status, body.equals(photo.content)]).toEqual([200, true]);
-    });
+            expect([status, body.equals(photo.content)]).toEqual([200, true]);
+        },
+    );
 });

@@ -1,5 +1,5 @@
 import { checkOpenReply, DAY_MS, SECOND_MS } from '@waxmark/core';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { useTestServer } from '../../support/use-test-server.js';
 import { flipBit, openRecord, openWithProgress, readJsonLines, runAfterNextPass } from './link-helpers.js';
@@ -15,7 +15,7 @@ beforeAll(async () => {
 });
 
 describe('opening a link', () => {
-    test('an untouched record is sealed, also by the check that the viewer runs itself', async () => {
+    it('an untouched record is sealed, also by the check that the viewer runs itself', async () => {
         const record = await owner.publishRecord();
         const { keys } = await server.anonymous.requestOk('GET', '/.well-known/waxmark-keys.json');
 
@@ -28,7 +28,7 @@ describe('opening a link', () => {
         });
     });
 
-    test('the reply holds the seal, the items and the downloads, and no other field', async () => {
+    it('the reply holds the seal, the items and the downloads, and no other field', async () => {
         const record = await owner.publishRecord({ items: [{}, { text: '<b>Keys</b>\r\nleft ' }] });
         const anyText = expect.any(String);
 
@@ -48,7 +48,7 @@ describe('opening a link', () => {
         });
     });
 
-    test('a viewer learns no id and nothing about the owner, not even by decoding the addresses', async () => {
+    it('a viewer learns no id and nothing about the owner, not even by decoding the addresses', async () => {
         const record = await owner.publishRecord();
         const replyText = JSON.stringify(await openRecord(server, record));
 
@@ -59,14 +59,11 @@ describe('opening a link', () => {
         }
     });
 
-    test.each(['0'.repeat(22), 'short', '%00', "'%20OR%201=1--"])(
-        'the unknown slug %s is unavailable',
-        async (slug) => {
-            expect(await server.anonymous.openLink(slug)).toMatchObject({ status: 404, body: UNAVAILABLE_BODY });
-        },
-    );
+    it.each(['0'.repeat(22), 'short', '%00', "'%20OR%201=1--"])('the unknown slug %s is unavailable', async (slug) => {
+        expect(await server.anonymous.openLink(slug)).toMatchObject({ status: 404, body: UNAVAILABLE_BODY });
+    });
 
-    test('a deleted record is unavailable at once', async () => {
+    it('a deleted record is unavailable at once', async () => {
         const record = await owner.publishRecord();
 
         await owner.requestOk('DELETE', `/records/${record.id}`);
@@ -74,7 +71,7 @@ describe('opening a link', () => {
         expect(await server.anonymous.openLink(record.slug)).toMatchObject({ status: 404, body: UNAVAILABLE_BODY });
     });
 
-    test('a link closes at its expiry, without waiting for the expiry job', async () => {
+    it('a link closes at its expiry, without waiting for the expiry job', async () => {
         const record = await owner.publishRecord();
 
         server.clock.advanceTime(FREE_LINK_LIFETIME_SEC * SECOND_MS);
@@ -82,7 +79,7 @@ describe('opening a link', () => {
         expect(await server.anonymous.openLink(record.slug)).toMatchObject({ status: 404, body: UNAVAILABLE_BODY });
     });
 
-    test('a link that expires during the pass is unavailable', async () => {
+    it('a link that expires during the pass is unavailable', async () => {
         const record = await owner.publishRecord();
         runAfterNextPass(server, () => server.advanceClock(FREE_LINK_LIFETIME_SEC));
 
@@ -91,7 +88,7 @@ describe('opening a link', () => {
 });
 
 describe('opening a link with progress', () => {
-    test('progress lines come first, and the reply is the last line', async () => {
+    it('progress lines come first, and the reply is the last line', async () => {
         const record = await owner.publishRecord();
 
         const response = await openWithProgress(server, record);
@@ -107,13 +104,13 @@ describe('opening a link with progress', () => {
         expect(lines.at(-1)).toMatchObject({ verdict: 'sealed', visit: expect.any(String) });
     });
 
-    test('a refusal keeps its status', async () => {
+    it('a refusal keeps its status', async () => {
         const response = await openWithProgress(server, { slug: '0'.repeat(22) });
 
         expect([response.status, await response.json()]).toEqual([404, UNAVAILABLE_BODY]);
     });
 
-    test('a record that is deleted during the pass ends with the unavailable line', async () => {
+    it('a record that is deleted during the pass ends with the unavailable line', async () => {
         const record = await owner.publishRecord();
         runAfterNextPass(server, () => owner.requestOk('DELETE', `/records/${record.id}`));
 
@@ -127,7 +124,7 @@ describe('opening a link with progress', () => {
 describe('the owner’s check', () => {
     const checkRecord = (client, record) => client.request('POST', `/records/${record.id}/check`);
 
-    test('it finds a changed file', async () => {
+    it('it finds a changed file', async () => {
         const record = await owner.publishRecord();
 
         await flipBit((await server.getStoredPaths(record.items[1].id)).original);
@@ -138,14 +135,14 @@ describe('the owner’s check', () => {
         });
     });
 
-    test('it needs no password', async () => {
+    it('it needs no password', async () => {
         const proOwner = await server.createUser('pro');
         const record = await proOwner.publishRecord({ password: 'open sesame' });
 
         expect((await checkRecord(proOwner, record)).body.verdict).toBe('sealed');
     });
 
-    test('the owner can still view and export after expiry', async () => {
+    it('the owner can still view and export after expiry', async () => {
         const record = await owner.publishRecord();
         await server.advanceClock(FREE_LINK_LIFETIME_SEC);
 
@@ -156,14 +153,14 @@ describe('the owner’s check', () => {
         }
     });
 
-    test('a draft has no seal to check', async () => {
+    it('a draft has no seal to check', async () => {
         expect(await checkRecord(owner, await owner.createDraft())).toMatchObject({
             status: 409,
             body: { code: 'not-published' },
         });
     });
 
-    test('another user’s record is not found', async () => {
+    it('another user’s record is not found', async () => {
         const record = await owner.publishRecord();
 
         expect((await checkRecord(await server.createUser(), record)).status).toBe(404);

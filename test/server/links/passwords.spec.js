@@ -1,6 +1,6 @@
 import { LinkPasswordsService } from '@waxmark/server/src/services/link-passwords.service.js';
 import { DataSource } from 'typeorm';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startTestServer } from '../../support/test-server.js';
 import { useTestServer } from '../../support/use-test-server.js';
@@ -34,7 +34,7 @@ async function sendWrongPasswords(address, record, attemptCount) {
 }
 
 describe('a record with a password', () => {
-    test.each([{}, { password: '' }, { password: null }, { visit: 'forged' }])(
+    it.each([{}, { password: '' }, { password: null }, { visit: 'forged' }])(
         'gives nothing away for %j',
         async (body) => {
             const reply = await openFrom(ADDRESS, await publishLockedRecord(), body);
@@ -44,7 +44,7 @@ describe('a record with a password', () => {
         },
     );
 
-    test('gives away no progress line for a wrong password', async () => {
+    it('gives away no progress line for a wrong password', async () => {
         const { slug } = await publishLockedRecord();
 
         const reply = await server.anonymous.openLink(slug, { password: 'wrong' }, { Accept: 'application/x-ndjson' });
@@ -52,13 +52,13 @@ describe('a record with a password', () => {
         expect(reply.body).toEqual({ code: 'wrong-password', message: 'That password is not right.', attemptsLeft: 4 });
     });
 
-    test.each(['NFC', 'NFD'])('opens with the password typed in %s', async (form) => {
+    it.each(['NFC', 'NFD'])('opens with the password typed in %s', async (form) => {
         const reply = await openFrom(ADDRESS, await publishLockedRecord(), { password: PASSWORD.normalize(form) });
 
         expect(reply.body).toMatchObject({ verdict: 'sealed', items: [{ text: 'Confidential note' }] });
     });
 
-    test.each([
+    it.each([
         ['a NUL', `${PASSWORD}\0`],
         ['a lone surrogate', '\uD800'],
         ['100,000 characters', 'x'.repeat(100_000)],
@@ -66,7 +66,7 @@ describe('a record with a password', () => {
         expect((await openFrom(ADDRESS, await publishLockedRecord(), { password })).body.code).toBe('wrong-password');
     });
 
-    test.each(['', 'not-a-hash'])('stays locked when its stored hash is %j', async (passwordHash) => {
+    it.each(['', 'not-a-hash'])('stays locked when its stored hash is %j', async (passwordHash) => {
         const record = await publishLockedRecord();
 
         await server.runQuery('UPDATE records SET "passwordHash" = $2 WHERE id = $1', [record.id, passwordHash]);
@@ -76,7 +76,7 @@ describe('a record with a password', () => {
 });
 
 describe('the lock-out', () => {
-    test('counts down the attempts, and locks for 15 minutes at the fifth', async () => {
+    it('counts down the attempts, and locks for 15 minutes at the fifth', async () => {
         const replies = await sendWrongPasswords(ADDRESS, await publishLockedRecord(), 5);
 
         expect(replies.slice(0, 4).map(({ body }) => body.attemptsLeft)).toEqual([4, 3, 2, 1]);
@@ -84,14 +84,14 @@ describe('the lock-out', () => {
         expect(Math.ceil(replies[4].headers.get('Retry-After') / 60)).toBe(15);
     });
 
-    test.each([{ password: PASSWORD }, {}])('also refuses %j', async (body) => {
+    it.each([{ password: PASSWORD }, {}])('also refuses %j', async (body) => {
         const record = await publishLockedRecord();
         await sendWrongPasswords(ADDRESS, record, 5);
 
         expect(await openFrom(ADDRESS, record, body)).toMatchObject({ status: 429, body: { code: 'locked' } });
     });
 
-    test('ends 15 minutes after the fifth wrong password, and attempts in between do not extend it', async () => {
+    it('ends 15 minutes after the fifth wrong password, and attempts in between do not extend it', async () => {
         const record = await publishLockedRecord();
         await sendWrongPasswords(ADDRESS, record, 4);
         await server.advanceClock(10 * 60);
@@ -103,7 +103,7 @@ describe('the lock-out', () => {
         expect((await openFrom(ADDRESS, record, { password: 'wrong' })).body.attemptsLeft).toBe(4);
     });
 
-    test('a right password from the same address gives a guesser no further attempts', async () => {
+    it('a right password from the same address gives a guesser no further attempts', async () => {
         const record = await publishLockedRecord();
         await sendWrongPasswords(ADDRESS, record, 3);
 
@@ -112,7 +112,7 @@ describe('the lock-out', () => {
         expect((await openFrom(ADDRESS, record, { password: 'wrong' })).body.attemptsLeft).toBe(1);
     });
 
-    test.each([
+    it.each([
         [ADDRESS, '203.0.113.8', 200],
         [ADDRESS, `::ffff:${ADDRESS}`, 429],
         ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
@@ -124,13 +124,13 @@ describe('the lock-out', () => {
         expect((await openFrom(otherAddress, record, { password: PASSWORD })).status).toBe(expectedStatus);
     });
 
-    test('leaves other records alone', async () => {
+    it('leaves other records alone', async () => {
         await sendWrongPasswords(ADDRESS, await publishLockedRecord(), 5);
 
         expect((await openFrom(ADDRESS, await publishLockedRecord(), { password: PASSWORD })).status).toBe(200);
     });
 
-    test('leaves no row behind once it has ended', async () => {
+    it('leaves no row behind once it has ended', async () => {
         await sendWrongPasswords(ADDRESS, await publishLockedRecord(), 5);
 
         await server.advanceClock(15 * 60);
@@ -139,7 +139,7 @@ describe('the lock-out', () => {
     });
 });
 
-test('attempts that wait to be judged leave database connections for other viewers', async () => {
+it('attempts that wait to be judged leave database connections for other viewers', async () => {
     const [lockedRecord, publicRecord] = await Promise.all([publishLockedRecord(), owner.publishRecord()]);
     const attemptSpy = vi.spyOn(server.app.get(LinkPasswordsService), 'assertPassword');
     onTestFinished(() => attemptSpy.mockRestore());
@@ -172,7 +172,7 @@ describe('with a second server, which trusts no proxy', () => {
         return Promise.all(Array.from({ length: 50 }, openLink));
     }
 
-    test('fifty parallel guesses get five tries', async () => {
+    it('fifty parallel guesses get five tries', async () => {
         const record = await publishLockedRecord();
 
         const replies = await openFiftyInParallel(record, (index) => `guess ${index}`);
@@ -181,13 +181,13 @@ describe('with a second server, which trusts no proxy', () => {
         expect((await owner.requestOk('GET', `/records/${record.id}/receipts`)).wrongPasswordCount).toBe(5);
     });
 
-    test('fifty parallel right passwords all pass', async () => {
+    it('fifty parallel right passwords all pass', async () => {
         const replies = await openFiftyInParallel(await publishLockedRecord(), () => PASSWORD);
 
         expect(replies.filter(({ body }) => body.verdict === 'sealed')).toHaveLength(50);
     });
 
-    test('a client cannot avoid the lock-out by sending its own X-Forwarded-For', async () => {
+    it('a client cannot avoid the lock-out by sending its own X-Forwarded-For', async () => {
         const record = await publishLockedRecord();
         await sendWrongPasswords('127.0.0.1', record, 5);
 
@@ -208,7 +208,7 @@ describe('a visit', () => {
         return { record, visit: body.visit };
     }
 
-    test('opens again without the password for 12 hours, however often it is renewed', async () => {
+    it('opens again without the password for 12 hours, however often it is renewed', async () => {
         const { record, visit } = await startVisit();
 
         await server.advanceClock(11.9 * 3600);
@@ -218,20 +218,20 @@ describe('a visit', () => {
         expect((await openFrom(ADDRESS, record, { visit: renewal.body.visit })).body.code).toBe('password-required');
     });
 
-    test('opens no other record', async () => {
+    it('opens no other record', async () => {
         const { visit } = await startVisit();
 
         expect((await openFrom(ADDRESS, await publishLockedRecord(), { visit })).body.code).toBe('password-required');
     });
 
-    test('keeps working while someone else at the same address is locked out', async () => {
+    it('keeps working while someone else at the same address is locked out', async () => {
         const { record, visit } = await startVisit();
         await sendWrongPasswords(ADDRESS, record, 5);
 
         expect((await openFrom(ADDRESS, record, { visit })).status).toBe(200);
     });
 
-    test('ends when the record is deleted', async () => {
+    it('ends when the record is deleted', async () => {
         const { record, visit } = await startVisit();
         await owner.requestOk('DELETE', `/records/${record.id}`);
 

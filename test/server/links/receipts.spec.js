@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 
 import { useTestServer } from '../../support/use-test-server.js';
 import { FIREFOX_HEADERS, openRecord } from './link-helpers.js';
@@ -22,7 +22,7 @@ function listReceipts(record, query = {}) {
     return owner.requestOk('GET', `/records/${record.id}/receipts?${new URLSearchParams(query)}`);
 }
 
-test('two browsers leave two receipts, newest first', async () => {
+it('two browsers leave two receipts, newest first', async () => {
     const record = await publishNote();
     await openRecord(server, record, {}, FIREFOX_HEADERS);
     await server.advanceClock(3600);
@@ -36,7 +36,7 @@ test('two browsers leave two receipts, newest first', async () => {
 });
 
 // These addresses are only header values to look up. No request is sent to them.
-test.each([
+it.each([
     ['81.2.69.142', 'GB', 'United Kingdom'],
     ['::ffff:81.2.69.142', 'GB', 'United Kingdom'],
     ['2001:200::1', 'JP', 'Japan'],
@@ -51,7 +51,7 @@ test.each([
     expect(JSON.stringify(await server.runQuery('SELECT * FROM view_receipts'))).not.toContain(address);
 });
 
-test.each(['WhatsApp/2.23.20.0', 'facebookexternalhit/1.1', 'Slackbot-LinkExpanding 1.0'])(
+it.each(['WhatsApp/2.23.20.0', 'facebookexternalhit/1.1', 'Slackbot-LinkExpanding 1.0'])(
     'the link-preview bot %s leaves no receipt',
     async (userAgent) => {
         const record = await publishNote();
@@ -62,7 +62,7 @@ test.each(['WhatsApp/2.23.20.0', 'facebookexternalhit/1.1', 'Slackbot-LinkExpand
     },
 );
 
-test('renewals, media requests and the owner’s checks leave no further receipt', async () => {
+it('renewals, media requests and the owner’s checks leave no further receipt', async () => {
     const record = await owner.publishRecord();
     const { visit, items } = await openRecord(server, record, {}, FIREFOX_HEADERS);
 
@@ -73,7 +73,7 @@ test('renewals, media requests and the owner’s checks leave no further receipt
     expect((await listReceipts(record)).receipts).toHaveLength(1);
 });
 
-test('wrong passwords are listed apart from opens, and the prompt itself is not listed', async () => {
+it('wrong passwords are listed apart from opens, and the prompt itself is not listed', async () => {
     const record = await publishNote({ password: 'open sesame' });
     for (const password of [undefined, 'wrong', 'wrong again', 'open sesame']) {
         await server.anonymous.openLink(record.slug, { password }, FIREFOX_HEADERS);
@@ -89,7 +89,7 @@ test('wrong passwords are listed apart from opens, and the prompt itself is not 
     });
 });
 
-test.each(['', 'curl/8.5.0', '<b>Call 555-0100</b>/1.0 (X11)'])(
+it.each(['', 'curl/8.5.0', '<b>Call 555-0100</b>/1.0 (X11)'])(
     'a client that knows the password is listed as Other when its User-Agent is %j',
     async (userAgent) => {
         const record = await publishNote({ password: 'open sesame' });
@@ -100,7 +100,7 @@ test.each(['', 'curl/8.5.0', '<b>Call 555-0100</b>/1.0 (X11)'])(
     },
 );
 
-test('seventy parallel opens are each listed once, across pages', async () => {
+it('seventy parallel opens are each listed once, across pages', async () => {
     const record = await publishNote();
     await Promise.all(Array.from({ length: 70 }, () => openRecord(server, record, {}, FIREFOX_HEADERS)));
 
@@ -114,7 +114,7 @@ test('seventy parallel opens are each listed once, across pages', async () => {
     expect(pages[0].openCount).toBe(70);
 });
 
-test('receipts are kept on Free, and become readable with Pro', async () => {
+it('receipts are kept on Free, and become readable with Pro', async () => {
     const freeOwner = await server.createUser('free');
     const record = await freeOwner.publishRecord();
     await openRecord(server, record, {}, FIREFOX_HEADERS);
@@ -125,7 +125,7 @@ test('receipts are kept on Free, and become readable with Pro', async () => {
     expect((await requestReceipts()).body.receipts).toHaveLength(1);
 });
 
-test('another user’s receipts are not found', async () => {
+it('another user’s receipts are not found', async () => {
     const record = await publishNote();
     const otherUser = await server.createUser('pro');
 

@@ -3,7 +3,7 @@ import { appendFile, copyFile, readFile, rm, truncate, writeFile } from 'node:fs
 
 import { buildManifest, buildStatement, deriveSlug } from '@waxmark/core';
 import { exportPublicKey, readKeyFile } from '@waxmark/server/src/cryptography/signing-key.js';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { useTestServer } from '../../support/use-test-server.js';
 import { flipBit, openRecord } from './link-helpers.js';
@@ -151,7 +151,7 @@ async function openChangedAndRestored(applyChange) {
 }
 
 describe('a change gives TAMPERED, and undoing it gives SEALED', () => {
-    test.each(ITEM_CHANGES)('%s: only that item is named and withheld', async (name, code, position, applyChange) => {
+    it.each(ITEM_CHANGES)('%s: only that item is named and withheld', async (name, code, position, applyChange) => {
         const { changedReply, restoredReply } = await openChangedAndRestored(applyChange);
 
         expect(changedReply).toMatchObject({ verdict: 'tampered', problems: [{ code, position }], downloads: null });
@@ -160,21 +160,21 @@ describe('a change gives TAMPERED, and undoing it gives SEALED', () => {
         expect(restoredReply.verdict).toBe('sealed');
     });
 
-    test.each(DOCUMENT_CHANGES)('%s: no item is given out', async (name, code, applyChange) => {
+    it.each(DOCUMENT_CHANGES)('%s: no item is given out', async (name, code, applyChange) => {
         const { changedReply, restoredReply } = await openChangedAndRestored(applyChange);
 
         expect(changedReply).toMatchObject({ verdict: 'tampered', problems: [{ code }], items: [], downloads: null });
         expect(restoredReply.verdict).toBe('sealed');
     });
 
-    test('the title edited', async () => {
+    it('the title edited', async () => {
         const { changedReply, restoredReply } = await openChangedAndRestored(createRecordChange(`title = 'Flat 5C'`));
 
         expect(changedReply).toMatchObject({ verdict: 'tampered', problems: [{ code: 'title-changed' }] });
         expect(restoredReply.verdict).toBe('sealed');
     });
 
-    test('two items reordered', async () => {
+    it('two items reordered', async () => {
         const { changedReply, restoredReply } = await openChangedAndRestored(
             createSqlChange('UPDATE items SET position = 1 - position WHERE "recordId" = $1 AND position < 2'),
         );
@@ -183,7 +183,7 @@ describe('a change gives TAMPERED, and undoing it gives SEALED', () => {
         expect(restoredReply.verdict).toBe('sealed');
     });
 
-    test('every row removed', async () => {
+    it('every row removed', async () => {
         const { changedReply, restoredReply } = await openChangedAndRestored(
             createSqlChange('DELETE FROM items WHERE "recordId" = $1'),
         );
@@ -193,7 +193,7 @@ describe('a change gives TAMPERED, and undoing it gives SEALED', () => {
     });
 });
 
-test('a record and a link forged together under another key are unverifiable, and show nothing', async () => {
+it('a record and a link forged together under another key are unverifiable, and show nothing', async () => {
     const record = await owner.publishRecord();
     const slug = deriveSlug(await resealRecord(record, generateKeyPairSync('ed25519').privateKey));
     await server.runQuery('UPDATE records SET slug = $2 WHERE id = $1', [record.id, slug]);
@@ -206,7 +206,7 @@ test('a record and a link forged together under another key are unverifiable, an
     });
 });
 
-test('columns that the seal does not compare never reach a viewer', async () => {
+it('columns that the seal does not compare never reach a viewer', async () => {
     const record = await owner.publishRecord();
     await createItemChange(0, `text = 'Forged caption', "mimeType" = 'text/html', bytes = 1`)({ record });
 

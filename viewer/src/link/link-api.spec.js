@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 
 import { SECOND_MS } from '@waxmark/core';
 import { createPhoto } from '@waxmark/test/support/photos.js';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { downloadFile, requestOpen } from './link-api.js';
 
@@ -38,14 +38,14 @@ describe.each([
         return Buffer.concat(chunks);
     }
 
-    test.each([
+    it.each([
         ['without its Content-Length', { headers: [JPEG_TYPE], body: photo }],
         ['compressed', buildGzipResponse(photo)],
     ])('gives a file that arrives %s', async (name, response) => {
         expect(await downloadResponse(response)).toEqual(photo);
     });
 
-    test.each([
+    it.each([
         ['a plain-text error page', { headers: ['Content-Type: text/plain', 'Content-Length: 7'], body: 'Blocked' }],
         ['a JSON error page', { headers: ['Content-Type: application/json', 'Content-Length: 2'], body: '{}' }],
         ['an HTML type in capitals', { headers: ['Content-Type: Text/HTML', 'Content-Length: 3'], body: '<p>' }],
@@ -58,7 +58,7 @@ describe.each([
     });
 });
 
-test('a long reply on a slow connection does not time out while its bytes keep arriving', async () => {
+it('a long reply on a slow connection does not time out while its bytes keep arriving', async () => {
     const chunks = ['{"verdict"', ':', '"sealed"}\n'];
     const chunkDelayMs = 40 * SECOND_MS;
     async function* generateBody(signal) {

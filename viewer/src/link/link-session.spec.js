@@ -1,5 +1,5 @@
 import { sealTestRecord } from '@waxmark/test/support/sealed-record.js';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 
 import { LinkSession } from './link-session.js';
 
@@ -31,7 +31,7 @@ function buildItems(...urls) {
     return urls.map((url, position) => ({ position, url }));
 }
 
-test('a server cannot get an item past the check by calling it unreadable for a moment', async () => {
+it('a server cannot get an item past the check by calling it unreadable for a moment', async () => {
     const session = await openSession([
         { items: buildItems('/lapsed', '/lapsed') },
         {
@@ -45,7 +45,7 @@ test('a server cannot get an item past the check by calling it unreadable for a 
     await expect(session.checkFiles({ variants: ['original'], onProgress: () => {} })).rejects.toThrow('position 0');
 });
 
-test('a reply cannot send the recipient to another host', async () => {
+it('a reply cannot send the recipient to another host', async () => {
     const session = await openSession([{ items: buildItems('/first', 'https://other.test/second') }]);
 
     expect(await session.resolveOriginalUrl(1)).toBe(`${ORIGIN}/second`);

@@ -1,8 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { formatLocalTime } from './local-time.js';
 
-test.each([
+it.each([
     [0, '14:02:11 your time (GMT)'],
     [60, '15:02:11 your time (GMT+1)'],
     [345, '19:47:11 your time (GMT+5:45)'],
