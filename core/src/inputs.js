@@ -55,10 +55,10 @@ export const displayNameSchema = limitLength(
 // NFC, so that a password matches whichever way a keyboard composes its accents.
 const passwordSchema = createTextSchema('The password').normalize('NFC');
 export const linkPasswordSchema = limitLength(passwordSchema, 'The password', TEXT_LIMITS.linkPassword);
-export const accountPasswordSchema = limitLength(passwordSchema, 'The password', TEXT_LIMITS.accountPassword);
+const accountPasswordSchema = limitLength(passwordSchema, 'The password', TEXT_LIMITS.accountPassword);
 
 /** A password to compare with a stored hash. A short one is a wrong password, not invalid input. */
-export const passwordAttemptSchema = z.string('Enter your password.').min(1, 'Enter your password.').normalize('NFC');
+const passwordAttemptSchema = z.string('Enter your password.').min(1, 'Enter your password.').normalize('NFC');
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like you@example.com.';
 export const emailSchema = z

@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '@waxmark/core';
 import { emailSchema } from '@waxmark/core/inputs';
-import { mapUserReply } from '@waxmark/server/src/controllers/user-reply.js';
+import { buildUserReply } from '@waxmark/server/src/controllers/user-reply.js';
 import { ApiError } from '@waxmark/server/src/http/api-error.js';
 import { idSchema } from '@waxmark/server/src/http/validation.js';
 import { JobRunnerService } from '@waxmark/server/src/jobs/job-runner.service.js';
@@ -39,12 +39,12 @@ export function createDevRoutes({ getApp, clock, inbox, localGoogle }) {
         const user = await createDevUser(app, parseInput(newUserSchema, request.body));
         const { manager } = app.get(DataSource);
         const token = await app.get(SessionsService).createSession(manager, user.id, SESSION_LIFETIME_MS);
-        response.json({ token, user: mapUserReply(user) });
+        response.json({ token, user: buildUserReply(user) });
     });
 
     router.post('/dev/users/:id/tier', async (request, response) => {
         const { id, tier } = parseInput(tierChangeSchema, { ...request.body, id: request.params.id });
-        response.json({ user: mapUserReply(await setUserTier(getApp(), id, tier)) });
+        response.json({ user: buildUserReply(await setUserTier(getApp(), id, tier)) });
     });
 
     router.post('/dev/clock', async (request, response) => {

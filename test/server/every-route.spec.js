@@ -112,12 +112,12 @@ describe('every route of the server', () => {
     });
 
     it('that takes an id treats another user’s like one that does not exist', async () => {
-        const stranger = await server.createUser('pro');
+        const otherUser = await server.createUser('pro');
 
         for (const route of listPrivateRoutes().filter((privateRoute) => privateRoute.includes(':'))) {
-            const unknownIdReply = await callRoute(stranger, route, { recordId: randomUUID(), itemId: randomUUID() });
+            const unknownIdReply = await callRoute(otherUser, route, { recordId: randomUUID(), itemId: randomUUID() });
             for (const target of targets) {
-                expect(await callRoute(stranger, route, target)).toEqual({ ...unknownIdReply, status: 404 });
+                expect(await callRoute(otherUser, route, target)).toEqual({ ...unknownIdReply, status: 404 });
             }
         }
     });
@@ -127,9 +127,9 @@ describe('every route of the server', () => {
 
         for (const route of listPrivateRoutes()) {
             // A new user for each route, because some routes sign their caller out or delete it.
-            const stranger = await server.createUser('pro');
+            const otherUser = await server.createUser('pro');
             for (const target of targets) {
-                const reply = await callRoute(stranger, route, target);
+                const reply = await callRoute(otherUser, route, target);
 
                 const privateValues = ['Private', owner.user.id, owner.user.email, target.recordId, target.itemId];
                 expect(JSON.stringify(reply)).not.toMatch(new RegExp(privateValues.join('|')));
@@ -141,10 +141,10 @@ describe('every route of the server', () => {
     });
 
     it('that creates an item does not return another user’s item with the same id', async () => {
-        const stranger = await server.createUser('pro');
-        const { id: recordId } = await stranger.createDraft();
+        const otherUser = await server.createUser('pro');
+        const { id: recordId } = await otherUser.createDraft();
 
-        const reply = await stranger.request('POST', '/items', {
+        const reply = await otherUser.request('POST', '/items', {
             id: targets[0].itemId,
             recordId,
             kind: 'note',

@@ -31,11 +31,11 @@ describe('the server’s log after a whole journey', () => {
         await server.anonymous.request('GET', `/v/${slug}`);
         await server.anonymous.openLink(slug, { password: `${MARKER} guess` });
         const { body } = await server.anonymous.openLink(slug, { password: LINK_PASSWORD });
-        const addresses = [body.items[0].url, body.items[0].previewUrl, body.downloads.zip, body.downloads.pdf];
-        for (const address of addresses) {
-            await server.anonymous.requestOk('GET', address, undefined, { Referer: `${server.url}/v/${slug}` });
+        const urls = [body.items[0].url, body.items[0].previewUrl, body.downloads.zip, body.downloads.pdf];
+        for (const url of urls) {
+            await server.anonymous.requestOk('GET', url, undefined, { Referer: `${server.url}/v/${slug}` });
         }
-        secrets.push(slug, body.visit, ...addresses.map((address) => address.split('/')[2]));
+        secrets.push(slug, body.visit, ...urls.map((url) => url.split('/')[2]));
     }
 
     async function causeErrors(owner, { slug }) {

@@ -8,7 +8,7 @@ import { runExpo } from '../support/run-expo.js';
 const DEV_DIRECTORY = path.join(import.meta.dirname, '..', '..', 'dev');
 
 /** Exports the web build of dev/ into `outputDirectory`. */
-export async function exportApp(outputDirectory) {
+async function exportApp(outputDirectory) {
     await runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
         projectDirectory: DEV_DIRECTORY,
     });

@@ -18,15 +18,15 @@ export class ApiClient {
         this.user = user;
     }
 
-    /** Returns the raw Response. `address` may be relative. */
-    fetch(address, { headers, ...options } = {}) {
+    /** Returns the raw Response. `url` may be relative. */
+    fetch(url, { headers, ...options } = {}) {
         const authorization = this.token && { Authorization: `Bearer ${this.token}` };
-        return fetch(new URL(address, this.origin), { ...options, headers: { ...authorization, ...headers } });
+        return fetch(new URL(url, this.origin), { ...options, headers: { ...authorization, ...headers } });
     }
 
     /** Sends `body` as JSON and returns `{ status, headers, body }`. */
-    async request(method, address, body, headers) {
-        const response = await this.fetch(address, {
+    async request(method, url, body, headers) {
+        const response = await this.fetch(url, {
             method,
             headers: { ...(body !== undefined && { 'Content-Type': 'application/json' }), ...headers },
             body: JSON.stringify(body),
@@ -37,10 +37,10 @@ export class ApiClient {
     }
 
     /** Returns the reply's body, and throws unless the status is 2xx. */
-    async requestOk(method, address, body, headers) {
-        const reply = await this.request(method, address, body, headers);
+    async requestOk(method, url, body, headers) {
+        const reply = await this.request(method, url, body, headers);
         if (reply.status >= 300) {
-            throw new Error(`${method} ${address} returned ${reply.status}: ${JSON.stringify(reply.body)}`);
+            throw new Error(`${method} ${url} returned ${reply.status}: ${JSON.stringify(reply.body)}`);
         }
         return reply.body;
     }

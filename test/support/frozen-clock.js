@@ -1,4 +1,4 @@
-/** A clock for startTestServer that moves only when advanced, so that a test can stand exactly on a boundary. */
+/** A clock for startTestServer that moves only when advanced, so that a test can set the time exactly to a boundary. */
 export function createFrozenClock() {
     let timeMs = Date.now();
     return {

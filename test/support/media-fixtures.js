@@ -4,10 +4,6 @@ import path from 'node:path';
 const FIXTURE_DIRECTORY = path.join(import.meta.dirname, '..', 'fixtures', 'media');
 
 /** test/fixtures/media/README.md describes each `fileName`. */
-export function getMediaFixturePath(fileName) {
-    return path.join(FIXTURE_DIRECTORY, fileName);
-}
-
 export function readMediaFixture(fileName) {
-    return readFileSync(getMediaFixturePath(fileName));
+    return readFileSync(path.join(FIXTURE_DIRECTORY, fileName));
 }

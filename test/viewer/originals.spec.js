@@ -130,14 +130,14 @@ describe('opening again', () => {
 });
 
 describe('downloads, two hours after the page opened', () => {
-    async function openLapsedRecord() {
+    async function openRecordWithExpiredUrls() {
         const opened = await openLoadedRecord();
         await server.advanceClock(2 * 3600);
         return opened;
     }
 
     it('an original arrives under its numbered name', async () => {
-        const { record, page } = await openLapsedRecord();
+        const { record, page } = await openRecordWithExpiredUrls();
 
         const { name, content } = await downloadFromLink(page, 'Download original', getItemCard(page, 2));
 
@@ -145,7 +145,7 @@ describe('downloads, two hours after the page opened', () => {
     });
 
     it('the PDF arrives', async () => {
-        const { page } = await openLapsedRecord();
+        const { page } = await openRecordWithExpiredUrls();
 
         const { name, content } = await downloadFromLink(page, 'PDF report');
 
@@ -154,7 +154,7 @@ describe('downloads, two hours after the page opened', () => {
     });
 
     it('the ZIP arrives', async () => {
-        const { record, page } = await openLapsedRecord();
+        const { record, page } = await openRecordWithExpiredUrls();
 
         const files = await unpackZip((await downloadFromLink(page, 'Originals and proof')).content);
 

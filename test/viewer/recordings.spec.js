@@ -153,7 +153,7 @@ it('a recording resumes at the same time after an error in mid-play', async () =
     await expect.poll(() => getCurrentTime(page)).toBeGreaterThan(300);
     await server.advanceClock(2 * 3600);
 
-    // The fixture is small enough to be buffered whole, so the lapsed address alone would raise no error.
+    // The fixture is small enough to be buffered whole, so the expired URL alone would raise no error.
     const timeAtErrorSec = await page.locator('audio').evaluate(async (audio) => {
         const { currentTime } = audio;
         audio.dispatchEvent(new Event('error'));

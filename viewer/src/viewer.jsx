@@ -20,7 +20,7 @@ function startViewer(slug) {
             session.renewLink().catch(() => {});
         }
     }
-    // Not a timer: once its visit had lapsed, an unattended tab would write receipts for opens that nobody made.
+    // Not a timer: after its visit expired, an unattended tab would write receipts for opens that nobody made.
     for (const eventName of ['visibilitychange', 'pointerdown', 'keydown']) {
         document.addEventListener(eventName, renewIfStale);
     }

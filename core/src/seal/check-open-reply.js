@@ -13,7 +13,7 @@ import { decideVerdict, isVerdict, pickWorseVerdict } from './verdict.js';
  * `sealed` is null and `items` is empty unless the documents pass steps 1 to 5.
  */
 export function checkOpenReply({ slug, reply, trustedKeys }) {
-    // A body without a verdict, such as a gateway's own message, is not the server's reply and accuses nobody.
+    // A body without a verdict, such as a gateway's own message, is not the server's, so it is never `tampered`.
     if (!isVerdict(reply?.verdict)) {
         return { verdict: 'unverifiable', problems: [], sealed: null, items: [] };
     }

@@ -9,7 +9,7 @@ import { BillingService } from '../services/billing.service.js';
 import { EmailAuthService } from '../services/email-auth.service.js';
 import { GoogleAuthService } from '../services/google-auth.service.js';
 import { SessionsService } from '../services/sessions.service.js';
-import { mapUserReply } from './user-reply.js';
+import { buildUserReply } from './user-reply.js';
 
 const googleLoginSchema = z.object({ idToken: z.string('The Google ID token is missing.') });
 
@@ -79,6 +79,6 @@ export class AuthController {
     }
 
     async #buildSessionReply({ token, user }) {
-        return { token, user: mapUserReply(await this.billing.refreshTier(user)) };
+        return { token, user: buildUserReply(await this.billing.refreshTier(user)) };
     }
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { CurrentUser } from '../http/session.guard.js';
 import { Arguments } from '../http/validation.js';
 import { BillingService } from '../services/billing.service.js';
-import { mapUserReply } from './user-reply.js';
+import { buildUserReply } from './user-reply.js';
 
 const purchaseSchema = z.object({ proof: createTextSchema('The proof of purchase') });
 
@@ -20,6 +20,6 @@ export class BillingController {
     @HttpCode(200)
     @Arguments(CurrentUser(), Body({ schema: purchaseSchema }))
     async redeemPurchase(user, { proof }) {
-        return { user: mapUserReply(await this.billing.redeemPurchase(user.id, proof)) };
+        return { user: buildUserReply(await this.billing.redeemPurchase(user.id, proof)) };
     }
 }

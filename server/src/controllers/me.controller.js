@@ -4,7 +4,7 @@ import { LIMITS } from '@waxmark/core';
 import { CurrentUser } from '../http/session.guard.js';
 import { Arguments } from '../http/validation.js';
 import { AccountDeletionService } from '../services/account-deletion.service.js';
-import { mapUserReply } from './user-reply.js';
+import { buildUserReply } from './user-reply.js';
 
 @Controller('me')
 @Dependencies(AccountDeletionService)
@@ -16,7 +16,7 @@ export class MeController {
     @Get()
     @Arguments(CurrentUser())
     getAccount(user) {
-        return { user: mapUserReply(user), limits: LIMITS[user.tier] };
+        return { user: buildUserReply(user), limits: LIMITS[user.tier] };
     }
 
     @Delete()

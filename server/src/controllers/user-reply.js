@@ -1,3 +1,3 @@
-export function mapUserReply({ id, displayName, email, tier, proExpiresAt, createdAt }) {
+export function buildUserReply({ id, displayName, email, tier, proExpiresAt, createdAt }) {
     return { id, displayName, email, tier, proExpiresAt, createdAt };
 }

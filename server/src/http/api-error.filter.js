@@ -32,7 +32,7 @@ export class ApiErrorFilter {
     }
 }
 
-/** A client that leaves is no failure: players close the connection whenever they seek. */
+/** A client disconnect is not a failure: media players close the connection whenever they seek. */
 function isDisconnectError(exception) {
     return exception.name === 'AbortError' || exception.code === 'ERR_STREAM_PREMATURE_CLOSE';
 }

@@ -6,7 +6,7 @@ import ipaddr from 'ipaddr.js';
  * Express takes `request.ip` from X-Forwarded-For only behind TRUSTED_PROXIES.
  */
 export function getClientNetwork(request) {
-    // `request.ip` is undefined once the socket has closed, and a proxy can forward a value that is no address.
+    // `request.ip` is undefined once the socket has closed, and a proxy can forward a value that is not an IP address.
     if (!ipaddr.isValid(request.ip)) {
         return 'unknown';
     }

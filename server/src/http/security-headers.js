@@ -28,7 +28,7 @@ export function createSecurityHeaders({ publicUrl }) {
             useDefaults: false,
             directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
         },
-        // A media address is its own credential and no cookie is used, so its origin needs no further restriction.
+        // A media URL is its own credential and no cookie is used, so its origin needs no further restriction.
         crossOriginResourcePolicy: { policy: 'cross-origin' },
         strictTransportSecurity: isHttps,
     });

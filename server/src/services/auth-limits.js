@@ -3,10 +3,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@waxmark/core';
 export const MAIL_CODE_LIFETIME_MS = 15 * MINUTE_MS;
 export const MAX_MAIL_CODE_ATTEMPTS = 5;
 
-/** Arguments of RateLimitsService.consume. A network can be an office of 600 who all sign up at once. */
+/** Arguments of RateLimitsService.consumeQuota. A network can be an office of 600 who all sign up at once. */
 export const RATE_LIMITS = {
     signInsPerNetwork: { name: 'sign-ins-per-network', maxCount: 6000, windowMs: 10 * MINUTE_MS },
-    // The strict limit is per network, so that one stranger's guesses cannot lock the account's owner out.
+    // The strict limit is per network, so that an attacker's failed attempts cannot lock the account's owner out.
     loginsPerEmailAndNetwork: { name: 'logins-per-email-and-network', maxCount: 10, windowMs: 15 * MINUTE_MS },
     loginsPerEmail: { name: 'logins-per-email', maxCount: 200, windowMs: HOUR_MS },
     mailsPerNetwork: { name: 'mails-per-network', maxCount: 2000, windowMs: HOUR_MS },

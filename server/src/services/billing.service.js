@@ -29,7 +29,7 @@ export class BillingService {
 
     /** Binds the purchase of `proof` to the user, and returns the user as Pro. Also restores a purchase. */
     async redeemPurchase(userId, proof) {
-        await this.rateLimits.consume(RATE_LIMITS.purchasesPerUser, userId);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.purchasesPerUser, userId);
         const { purchaseId, expiresAt } = await this.#requireActivePurchase(proof);
         await this.dataSource.transaction(async (manager) => {
             await lockUser(manager, userId);

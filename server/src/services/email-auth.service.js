@@ -37,7 +37,7 @@ export class EmailAuthService {
 
     /** Returns `{ token, user }`. */
     async logIn({ email, password }, network) {
-        await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.signInsPerNetwork, network);
         // An attempt counts as wrong until it is verified, so parallel correct ones would exceed the rate limit.
         const passwordHash = await this.#loginSemaphore.runExclusive(`${network} ${email}`, () =>
             this.#verifyCredentials({ email, password }, network),
@@ -56,7 +56,7 @@ export class EmailAuthService {
 
     async requestSignUp({ email, password, displayName = '' }, network) {
         // Before the password is hashed, so that a refused request costs little.
-        await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.signInsPerNetwork, network);
         const passwordHash = await hashPassword(password);
         const hasAccount = await this.dataSource.manager.existsBy(User, { email });
         const createMessage = hasAccount ? createAccountExistsMessage : createSignUpMessage;
@@ -74,7 +74,7 @@ export class EmailAuthService {
     async confirmSignUp({ email, code, password }, network) {
         const mailCode = await this.mailCodes.checkCode({ email, purpose: 'sign-up', code, network });
         const { passwordHash, displayName } = mailCode;
-        // Without this, the address's owner could confirm a sign-up that a stranger made with another password.
+        // Without this, the address's owner could confirm a sign-up that an attacker made with another password.
         if (!(await verifyPassword(passwordHash, password))) {
             throw new WrongCodeError();
         }
@@ -90,13 +90,13 @@ export class EmailAuthService {
     }
 
     async requestReset({ email }, network) {
-        await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.signInsPerNetwork, network);
         const hasAccount = await this.dataSource.manager.existsBy(User, { email });
         const createMessage = hasAccount ? createResetMessage : createNoAccountMessage;
         await this.mailCodes.issueCode({ email, purpose: 'reset', network, createMessage });
     }
 
-    /** Sets the password, ends every session and lifts the address's rate limits. Returns `{ token, user }`. */
+    /** Sets the password, revokes every session and resets the rate limits of `email`. Returns `{ token, user }`. */
     async confirmReset({ email, code, password }, network) {
         const mailCode = await this.mailCodes.checkCode({ email, purpose: 'reset', code, network });
         const passwordHash = await hashPassword(password);
@@ -116,15 +116,15 @@ export class EmailAuthService {
 
     /** Returns the account's password hash if `password` matches it. Counts a failure and throws otherwise. */
     async #verifyCredentials({ email, password }, network) {
-        await this.rateLimits.consume(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
-        await this.rateLimits.consume(RATE_LIMITS.loginsPerEmail, email);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.loginsPerEmail, email);
 
         const passwordHash = (await this.dataSource.manager.findOneBy(User, { email }))?.passwordHash;
         if (!(await isPasswordCorrect(passwordHash, password))) {
             throw new SignInError();
         }
-        await this.rateLimits.refund(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
-        await this.rateLimits.refund(RATE_LIMITS.loginsPerEmail, email);
+        await this.rateLimits.refundQuota(RATE_LIMITS.loginsPerEmailAndNetwork, email, network);
+        await this.rateLimits.refundQuota(RATE_LIMITS.loginsPerEmail, email);
         return passwordHash;
     }
 }

@@ -28,7 +28,7 @@ export class GoogleAuthService {
 
     /** Returns `{ token, user }` for the Google account of `idToken`, and creates the user at its first sign-in. */
     async logIn({ idToken }, network) {
-        await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.signInsPerNetwork, network);
         const { sub, email, name } = await this.#requireClaims(idToken);
         const authUid = `${AUTH_UID_PREFIX}${sub}`;
 
@@ -40,7 +40,7 @@ export class GoogleAuthService {
                 await manager.delete(MailCode, { email, purpose: 'sign-up' });
                 await insertUser(manager, { authUid, email, displayName: name, createdAt: this.clock.now() });
             } else if (!knownUser) {
-                await joinAccount(manager, emailOwner, { authUid, name });
+                await linkGoogleAccount(manager, emailOwner, { authUid, name });
             } else if (!emailOwner && !knownUser.passwordHash) {
                 // The address changed at Google. Its next holder must not be able to reset this account's password.
                 await manager.update(User, knownUser.id, { email });
@@ -69,7 +69,7 @@ export class GoogleAuthService {
 }
 
 /** Both sides have verified the address: a user row exists only once it is verified. */
-async function joinAccount(manager, user, { authUid, name }) {
+async function linkGoogleAccount(manager, user, { authUid, name }) {
     if (user.authUid.startsWith(AUTH_UID_PREFIX)) {
         throw new ApiError(
             401,

@@ -6,7 +6,7 @@ import { ApiError } from '../http/api-error.js';
 const STATUS_BY_VIOLATION_CODE = { 'pro-required': 403, 'too-large': 413, 'too-long': 409, 'too-many-items': 409 };
 
 /** Throws the refusal for a `{ code, message }` from core's limit rules. Does nothing for null. */
-export function refuseViolation(violation) {
+export function assertNoViolation(violation) {
     if (violation) {
         throw new ApiError(STATUS_BY_VIOLATION_CODE[violation.code], violation.code, violation.message);
     }
@@ -17,7 +17,7 @@ export async function assertFileAllowed(manager, user, { kind, bytes }) {
     if (bytes === 0) {
         throw new ApiError(400, 'empty-file', describeFailure({ failureReason: 'empty-file' }));
     }
-    refuseViolation(findItemViolation({ kind, bytes }, user.tier));
+    assertNoViolation(findItemViolation({ kind, bytes }, user.tier));
 
     // Parallel additions to different drafts would otherwise each see the total without the others.
     await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`unpublished-bytes:${user.id}`]);

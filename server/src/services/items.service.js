@@ -9,7 +9,7 @@ import { Record } from '../database/schemas/record.schema.js';
 import { ApiError, NotFoundError } from '../http/api-error.js';
 import { CLOCK } from '../injection-tokens.js';
 import { DeletionService } from './deletion.service.js';
-import { assertFileAllowed, refuseViolation } from './item-limits.js';
+import { assertFileAllowed, assertNoViolation } from './item-limits.js';
 import { findOwnedItem, lockDraft, lockDraftItem } from './record-access.js';
 import { TicketsService } from './tickets.service.js';
 
@@ -39,8 +39,8 @@ export class ItemsService {
                 return { item: existingItem, record };
             }
 
-            refuseViolation(findItemViolation({ kind }, user.tier));
-            refuseViolation(findItemCountViolation(record.itemCount + 1, user.tier));
+            assertNoViolation(findItemViolation({ kind }, user.tier));
+            assertNoViolation(findItemCountViolation(record.itemCount + 1, user.tier));
             const contentColumns = await buildContentColumns(manager, user, { kind, receivedAt, ...content });
             const claim = { ticketId, ownerId: user.id, itemId: id, kind, claimedAt: receivedAt };
             const labelColumns = await this.tickets.claimTicket(manager, claim);

@@ -72,7 +72,7 @@ export class LinkOpenService {
         }
         this.#activeOpenCount += 1;
         try {
-            await this.rateLimits.consume(OPEN_RATE_LIMIT, rateLimitSubject);
+            await this.rateLimits.consumeQuota(OPEN_RATE_LIMIT, rateLimitSubject);
             return await runOpen();
         } finally {
             this.#activeOpenCount -= 1;
@@ -101,7 +101,7 @@ export class LinkOpenService {
             await this.linkPasswords.assertPassword(record, viewer, password);
         }
 
-        // A client that knew the password is no link-preview bot, whatever its User-Agent says.
+        // A client that sent the correct password is not a link-preview bot, regardless of its User-Agent.
         const needsReceipt = !isRenewal && (hasPassword || !isBot(viewer.userAgent));
         const result = needsReceipt
             ? await this.#checkWithReceipt(record.id, viewer, checkOptions)

@@ -32,15 +32,15 @@ export class MailCodesService {
 
     /** Mails `createMessage(code)` to `email`, then stores the code with the `passwordHash` and `displayName` given. */
     async issueCode({ email, purpose, network, createMessage, passwordHash = null, displayName = null }) {
-        await this.rateLimits.consume(RATE_LIMITS.mailsPerNetwork, network);
-        await this.rateLimits.consume(RATE_LIMITS.mailsPerEmail, email);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.mailsPerNetwork, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.mailsPerEmail, email);
 
         const code = String(randomInt(1_000_000)).padStart(6, '0');
         try {
             await this.mailer.sendMail(email, createMessage(code));
         } catch (error) {
-            await this.rateLimits.refund(RATE_LIMITS.mailsPerNetwork, network);
-            await this.rateLimits.refund(RATE_LIMITS.mailsPerEmail, email);
+            await this.rateLimits.refundQuota(RATE_LIMITS.mailsPerNetwork, network);
+            await this.rateLimits.refundQuota(RATE_LIMITS.mailsPerEmail, email);
             throw new ApiError(
                 503,
                 'mail-unavailable',
@@ -61,7 +61,7 @@ export class MailCodesService {
 
     /** Uses one attempt, and returns the stored row if `code` matches. Throws WrongCodeError otherwise. */
     async checkCode({ email, purpose, code, network }) {
-        await this.rateLimits.consume(RATE_LIMITS.signInsPerNetwork, network);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.signInsPerNetwork, network);
         // The attempt is counted before the comparison, in one statement, so that parallel guesses gain nothing.
         const [[mailCode]] = await this.dataSource.query(
             `UPDATE mail_codes SET "attemptCount" = "attemptCount" + 1
@@ -72,7 +72,7 @@ export class MailCodesService {
         if (!mailCode) {
             throw new WrongCodeError();
         }
-        await this.rateLimits.consume(RATE_LIMITS.codeAttemptsPerEmail, email);
+        await this.rateLimits.consumeQuota(RATE_LIMITS.codeAttemptsPerEmail, email);
         if (mailCode.codeHash !== this.#hashCode({ email, purpose, code })) {
             throw new WrongCodeError();
         }

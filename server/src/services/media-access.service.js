@@ -12,7 +12,7 @@ import { StoreHealthService } from './store-health.service.js';
 
 const ADDRESS_LIFETIME_MS = HOUR_MS;
 
-/** Issues and resolves the addresses that an open gives out. `access` is `{ recordId, isOwner }`. */
+/** Issues and resolves the media and download URLs in an open's reply. `access` is `{ recordId, isOwner }`. */
 @Injectable()
 @Dependencies(AccessTokensService, DataSource, STORE, StoreHealthService, CLOCK)
 export class MediaAccessService {
@@ -36,12 +36,12 @@ export class MediaAccessService {
 
     /** Returns the `media` of createMediaUrl, or throws the 404. */
     resolveMedia(token) {
-        return this.authorizeToken('media', token);
+        return this.#authorizeToken('media', token);
     }
 
     /** Returns the id of the record that `token` can download, or throws the 404. */
     async resolveDownload(token) {
-        const { recordId } = await this.authorizeToken('download', token);
+        const { recordId } = await this.#authorizeToken('download', token);
         return recordId;
     }
 
@@ -59,7 +59,7 @@ export class MediaAccessService {
         }
     }
 
-    async authorizeToken(purpose, token) {
+    async #authorizeToken(purpose, token) {
         const claims = this.accessTokens.readToken(purpose, token);
         if (!claims) {
             throw new LinkUnavailableError();

@@ -2,7 +2,7 @@ import { computeSealHash, findDraftViolation } from '@waxmark/core';
 
 import { verifyPassword } from '../cryptography/passwords.js';
 import { ApiError } from '../http/api-error.js';
-import { refuseViolation } from './item-limits.js';
+import { assertNoViolation } from './item-limits.js';
 
 export class DraftChangedError extends ApiError {
     constructor() {
@@ -21,7 +21,7 @@ export function assertPublishable(draft, tier, { password, permanent, sealHash }
     if (draft.items.length === 0) {
         throw new ApiError(409, 'no-items', 'Add at least one item before publishing.');
     }
-    refuseViolation(findDraftViolation(draft.items, tier));
+    assertNoViolation(findDraftViolation(draft.items, tier));
     if (draft.items.some((item) => item.uploadState !== 'done')) {
         throw new ApiError(409, 'uploads-incomplete', 'Every upload must finish before publishing.');
     }

@@ -162,7 +162,7 @@ describe('publishing', () => {
     });
 
     it('seals one whole state or refuses, while the draft is being edited', async () => {
-        for (let round = 0; round < 10; round += 1) {
+        for (let iteration = 0; iteration < 10; iteration += 1) {
             const { id } = await owner.createDraft();
             const photo = await owner.addFile(id);
             const note = await owner.addNote(id);
@@ -172,7 +172,7 @@ describe('publishing', () => {
                 owner.request('PATCH', `/items/${note.id}`, { text: 'Edited' }),
                 owner.request('PATCH', `/records/${id}`, { title: 'Edited', itemIds: [note.id, photo.id] }),
                 owner.request('POST', '/items', { recordId: id, kind: 'note', text: 'Added' }),
-                round % 2 === 0 && owner.request('DELETE', `/items/${photo.id}`),
+                iteration % 2 === 0 && owner.request('DELETE', `/items/${photo.id}`),
             ]);
 
             expect(['sealed', 'draft-changed']).toContain(

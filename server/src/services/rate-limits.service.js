@@ -30,7 +30,7 @@ export class RateLimitsService {
      * Counts one use by `subject`, and throws a 429 if that exceeds `maxCount` within `windowMs` of the first use.
      * Each `scope` of a subject has its own counter.
      */
-    async consume({ name, maxCount, windowMs }, subject, scope = '') {
+    async consumeQuota({ name, maxCount, windowMs }, subject, scope = '') {
         const key = [this.#hashValue(subject), name, this.#hashValue(scope)];
         const { useCount, remainingMs } = await this.#useBatcher.submitValue(key.join(), { key, windowMs });
         if (useCount > maxCount) {
@@ -38,8 +38,8 @@ export class RateLimitsService {
         }
     }
 
-    /** Takes back one use. Counting first and refunding on success keeps parallel failures within the limit. */
-    async refund({ name, maxCount }, subject, scope = '') {
+    /** Subtracts one use. Counting first and refunding on success keeps parallel failures within the limit. */
+    async refundQuota({ name, maxCount }, subject, scope = '') {
         await this.dataSource.query(
             `UPDATE rate_limits SET "useCount" = LEAST("useCount", $4) - 1
              WHERE "subjectHash" = $1 AND name = $2 AND "scopeHash" = $3 AND "useCount" > 0`,

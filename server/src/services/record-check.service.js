@@ -20,7 +20,7 @@ export class RecordCheckService {
         this.objectHasher = objectHasher;
         this.keyring = keyring;
         this.clock = clock;
-        this.sharedPasses = new SharedPasses((recordId, options) => this.runPass(recordId, options));
+        this.sharedPasses = new SharedPasses((recordId, options) => this.#runPass(recordId, options));
     }
 
     /**
@@ -35,12 +35,12 @@ export class RecordCheckService {
         return this.sharedPasses.joinNextPass(recordId, { signal, onProgress, onWait });
     }
 
-    async runPass(recordId, options) {
+    async #runPass(recordId, options) {
         const snapshot = await loadRecordSnapshot(this.dataSource, recordId);
         if (!snapshot) {
             return null;
         }
-        const items = await this.hashItems(snapshot.items, options);
+        const items = await this.#hashItems(snapshot.items, options);
 
         // A purge starts only after the deletion has committed, so objects that it removed never count as missing.
         const linkState = await loadLinkState(this.dataSource, recordId);
@@ -58,7 +58,7 @@ export class RecordCheckService {
         return { ...result, seal, record: { ...record, ...linkState }, items, checkedAt: this.clock.now() };
     }
 
-    async hashItems(items, { signal, onProgress }) {
+    async #hashItems(items, { signal, onProgress }) {
         const objects = items.flatMap(listStoredObjects);
         const results = await this.objectHasher.hashObjects(objects, {
             signal,

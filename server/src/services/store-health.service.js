@@ -12,7 +12,7 @@ import { ObjectMissingError } from '../storage/store-errors.js';
 import { STORE } from '../storage/store.token.js';
 
 /**
- * The store is healthy while it holds the marker that the database knows. This distinguishes a removed object from a
+ * The store is healthy while its marker equals `installation.storeMarker`. This distinguishes a removed object from a
  * disk that is not mounted or a wrong bucket.
  */
 @Injectable()
@@ -30,7 +30,7 @@ export class StoreHealthService {
             if (storeMarker) {
                 return storeMarker;
             }
-            const marker = await this.initializeStore();
+            const marker = await this.#initializeStore();
             await manager.query('UPDATE installation SET "storeMarker" = $1', [marker]);
             return marker;
         });
@@ -41,7 +41,7 @@ export class StoreHealthService {
 
     async isHealthy() {
         try {
-            return (await this.readMarker()) === this.expectedMarker;
+            return (await this.#readMarker()) === this.expectedMarker;
         } catch (error) {
             this.logger.warn({ err: error }, 'reading the store marker failed');
             return false;
@@ -55,13 +55,13 @@ export class StoreHealthService {
     }
 
     /** Returns the store's marker. An existing one is kept, because replacing it would lock out its own database. */
-    async initializeStore() {
+    async #initializeStore() {
         try {
             await this.store.initialize();
-            if (!(await this.readMarker())) {
+            if (!(await this.#readMarker())) {
                 await this.store.putObject(MARKER_KEY, Buffer.from(`${randomUUID()}\n`));
             }
-            return await this.readMarker();
+            return await this.#readMarker();
         } catch (error) {
             throw new StartupError(
                 `The store can't be written (${error.message || error.code}). Check MEDIA_DIR, or the S3_ settings.`,
@@ -69,7 +69,7 @@ export class StoreHealthService {
         }
     }
 
-    async readMarker() {
+    async #readMarker() {
         try {
             const { stream } = await this.store.openObject(MARKER_KEY);
             return (await text(stream)).trim();

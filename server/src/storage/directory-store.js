@@ -50,7 +50,7 @@ export class DirectoryStore {
             const bytes = Number(stats.size);
             const chunks = readVerifiedChunks(handle, { key, version, start, end: Math.min(end, bytes - 1) });
             const stream = Readable.from(chunks, { objectMode: false });
-            // Closing a file that was only read cannot lose data, so its error is of no use to anyone.
+            // Closing a file that was only read cannot lose data, so its error is ignored.
             stream.once('close', () => handle.close().catch(() => {}));
             return { stream, bytes, version };
         } catch (error) {

@@ -10,9 +10,10 @@ export function getSegmentKey(stagingKey, start, end) {
  * if the store completes a write after its timeout, so the first `skipBytes` of each are already covered.
  */
 export function selectContiguousSegments(segmentKeys) {
+    const segments = segmentKeys.map(parseSegmentKey).sort((first, second) => first.start - second.start);
     const selectedSegments = [];
     let offset = 0;
-    for (const { key, start, end } of segmentKeys.map(parseSegmentKey).sort((a, b) => a.start - b.start)) {
+    for (const { key, start, end } of segments) {
         if (start <= offset && offset < end) {
             selectedSegments.push({ key, skipBytes: offset - start, end });
             offset = end;

@@ -51,7 +51,7 @@ export class IngestionService {
         this.jobRunner.runJob(INGESTION_JOB);
     }
 
-    /** Must be called before bytes are stored, so that the job finds the item if this server dies after the last. */
+    /** Must be called before bytes are stored, so that the job finds the item if this server crashes after the last. */
     async markUploading(item) {
         await this.dataSource.query(
             `WITH item AS (UPDATE items SET "uploadState" = 'uploading' WHERE "uploadId" = $1 RETURNING id)

@@ -14,7 +14,7 @@ export class RequestBody extends Transform {
     #remainingBytes;
     isTooLong = false;
 
-    /** Closes the connection if `signal` aborts, or the client goes silent, before the whole body has arrived. */
+    /** Closes the connection if `signal` aborts, or IDLE_TIMEOUT_MS elapses, before the whole body has arrived. */
     constructor(request, { maxBytes, signal }) {
         super();
         this.#remainingBytes = maxBytes;

@@ -11,7 +11,7 @@ const purchasesByProof = new Map();
 const checkPurchase = vi.fn(async (proof) => purchasesByProof.get(proof) ?? null);
 const server = useTestServer({ clock: createFrozenClock(), purchaseChecker: { checkPurchase } });
 
-/** Makes the store know a subscription that ends in `dayCount` days, and returns its proof. */
+/** Adds a subscription to the fake store that expires in `dayCount` days, and returns its proof. */
 function setSubscription({ dayCount = 30, proof = randomUUID(), purchaseId = proof } = {}) {
     purchasesByProof.set(proof, { purchaseId, expiresAt: new Date(getTimeAfterDays(server, dayCount)) });
     return proof;

@@ -22,16 +22,16 @@ async function publishAndOpenPhoto() {
     return { content, record, reply, url: reply.items[0].url };
 }
 
-async function download(address, options) {
-    const response = await server.anonymous.fetch(address, options);
+async function download(url, options) {
+    const response = await server.anonymous.fetch(url, options);
     const body = Buffer.from(await response.arrayBuffer());
     return { status: response.status, headers: Object.fromEntries(response.headers), body };
 }
 
-/** Returns the status of each address in an open's `reply`. */
-function getAddressStatuses({ items: [item], downloads }) {
-    const addresses = [item.url, item.previewUrl, downloads.zip, downloads.pdf];
-    return Promise.all(addresses.map(async (address) => (await download(address)).status));
+/** Returns the status of each URL in an open's `reply`. */
+function fetchUrlStatuses({ items: [item], downloads }) {
+    const urls = [item.url, item.previewUrl, downloads.zip, downloads.pdf];
+    return Promise.all(urls.map(async (url) => (await download(url)).status));
 }
 
 describe('a media address', () => {
@@ -113,9 +113,9 @@ describe('the addresses of an open', () => {
         const { reply } = await publishAndOpenPhoto();
 
         await server.advanceClock(55 * 60);
-        expect(await getAddressStatuses(reply)).toEqual([200, 200, 200, 200]);
+        expect(await fetchUrlStatuses(reply)).toEqual([200, 200, 200, 200]);
         await server.advanceClock(5 * 60);
-        expect(await getAddressStatuses(reply)).toEqual([404, 404, 404, 404]);
+        expect(await fetchUrlStatuses(reply)).toEqual([404, 404, 404, 404]);
     });
 
     it('stop working at deletion, before the purge has run', async () => {
@@ -123,7 +123,7 @@ describe('the addresses of an open', () => {
 
         await server.runQuery(`UPDATE records SET status = 'deleted', "deletedAt" = now() WHERE id = $1`, [record.id]);
 
-        expect(await getAddressStatuses(reply)).toEqual([404, 404, 404, 404]);
+        expect(await fetchUrlStatuses(reply)).toEqual([404, 404, 404, 404]);
     });
 
     it('stop working when the link expires', async () => {
@@ -131,7 +131,7 @@ describe('the addresses of an open', () => {
 
         await server.runQuery('UPDATE records SET "expiresAt" = $2 WHERE id = $1', [record.id, server.clock.now()]);
 
-        expect(await getAddressStatuses(reply)).toEqual([404, 404, 404, 404]);
+        expect(await fetchUrlStatuses(reply)).toEqual([404, 404, 404, 404]);
     });
 
     it.each([

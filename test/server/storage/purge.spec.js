@@ -158,11 +158,11 @@ describeEachStore('the purge', ({ createInstallation }) => {
     it.each([
         ['record', (item) => `/records/${item.recordId}`],
         ['item', (item) => `/items/${item.id}`],
-    ])('leaves nothing when the %s is deleted during ingestion', async (name, getAddress) => {
+    ])('leaves nothing when the %s is deleted during ingestion', async (name, getPath) => {
         const item = await createPendingItem(server.user, photo, 'photo');
         const inspector = server.app.get(MediaInspectorService);
         vi.spyOn(inspector, 'inspectFile').mockImplementationOnce(async (...parameters) => {
-            await server.user.requestOk('DELETE', getAddress(item));
+            await server.user.requestOk('DELETE', getPath(item));
             return inspector.inspectFile(...parameters);
         });
         expect((await server.user.sendChunk(item, photo)).status).toBe(204);

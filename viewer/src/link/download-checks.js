@@ -1,4 +1,4 @@
-// Tells a failed download from a different file. Only the latter is hashed, because a mismatch gives TAMPERED.
+// Distinguishes a failed download from a changed file. Only the latter is hashed, because a mismatch gives TAMPERED.
 
 const FILE_TYPE_PATTERN = /^(image\/|audio\/|video\/|application\/octet-stream)/i;
 

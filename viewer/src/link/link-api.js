@@ -5,10 +5,10 @@ import { isDownloadComplete, isFileType, TRAILING_BYTE_COUNT } from './download-
 
 const NDJSON_TYPE = 'application/x-ndjson';
 
-/** The server reports progress several times a second, so this much silence means a dead connection. */
+/** The server reports progress several times a second, so a connection that is idle for this long has failed. */
 const IDLE_TIMEOUT_MS = MINUTE_MS;
 
-/** The server answered a file's URL with an error status, as it does once the URL has lapsed or the file changed. */
+/** The server answered a file's URL with an error status, as it does once the URL has expired or the file changed. */
 export class FileRefusedError extends Error {
     constructor(status) {
         super(`The file request returned status ${status}.`);

@@ -113,7 +113,7 @@ export class LinkSession extends RecordSession {
             }
         }
 
-        // A server could report a problem while an item's turn passes, and withdraw it in a later renewal.
+        // A server could report a problem so that an item is skipped, and omit it from a later renewal.
         const skippedItem = listIntactFiles().find((item) => !matchedPositions.has(item.position));
         if (skippedItem) {
             throw new Error(`The item at position ${skippedItem.position} was not hashed.`);
@@ -187,12 +187,12 @@ export class LinkSession extends RecordSession {
         }
     }
 
-    /** Keeps only the path and query of `address`, so that a reply cannot direct a request to another host. */
-    #resolveUrl(address) {
-        if (!address) {
+    /** Keeps only the path and query of `url`, so that a reply cannot direct a request to another host. */
+    #resolveUrl(url) {
+        if (!url) {
             throw new Error('The reply has no URL for this file.');
         }
-        const { pathname, search } = new URL(address, this.origin);
+        const { pathname, search } = new URL(url, this.origin);
         return Object.assign(new URL(this.origin), { pathname, search }).href;
     }
 }

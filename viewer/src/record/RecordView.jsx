@@ -51,7 +51,7 @@ export function RecordView({ session, notice, children }) {
     );
 }
 
-/** Replaces RecordView when the sealed documents themselves cannot be believed. */
+/** Replaces RecordView when the sealed documents fail their check or their key is not trusted. */
 export function WithheldRecord({ advice, children }) {
     return (
         <Message

@@ -3,7 +3,7 @@ import { applyItemHashes, createHasher } from '@waxmark/core';
 const HASH_FIELDS = { original: 'computedHash', preview: 'computedPreviewHash' };
 
 /**
- * The observable state of one record on screen, and the only way for the page to get at its files. A file's `variant`
+ * The observable state of one record on screen, and the page's only access to its files. A file's `variant`
  * is `original` or `preview`.
  *
  * `state.result` is core's check result, and `state.previewUrls` maps positions to previews that matched the seal.
@@ -44,7 +44,7 @@ export class RecordSession {
         this.updateState({ previewUrls: { [position]: url, ...this.state.previewUrls } });
     }
 
-    /** Returns an object URL for the very bytes that were hashed. Rejects if they do not match the seal. */
+    /** Returns an object URL for exactly the bytes that were hashed. Rejects if they do not match the seal. */
     async createVerifiedUrl(position, variant, signal) {
         const item = this.getItem(position);
         const hasher = createHasher();

@@ -56,7 +56,7 @@ export function usePlayback(session, item) {
         setPlayerState({ ...playerState, timeSec });
     }
 
-    /** A lapsed URL and an unsupported format raise the same error, so it is final only once a working URL was retried. */
+    /** An expired URL and an unsupported format raise the same error, so it is final only once a working URL was retried. */
     async function handleError() {
         const errorCode = mediaRef.current.error?.code;
         const url = await resolveUrl();

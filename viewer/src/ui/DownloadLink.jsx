@@ -3,7 +3,7 @@ import { Icon, Spinner } from './Icon.jsx';
 import { useTask } from './use-task.js';
 
 /**
- * A click downloads `await resolveUrl()`, because `href` may have lapsed. `href` only serves the link's context menu.
+ * A click downloads `await resolveUrl()`, because `href` may have expired. `href` only serves the link's context menu.
  * An empty `fileName` keeps the name that the server sends.
  */
 export function DownloadLink({ className, icon, href, fileName = '', resolveUrl, children }) {
