@@ -16,24 +16,37 @@ import {
 } from './steps/editor-steps.js';
 import { useEditor } from './steps/use-editor.js';
 
+/** Returns a function that reads the seconds from the start of the page's MediaRecorder to its stop. */
+async function measureRecorderDuration(page) {
+    await page.evaluate(() => {
+        for (const methodName of ['start', 'stop']) {
+            const method = MediaRecorder.prototype[methodName];
+            MediaRecorder.prototype[methodName] = function markAndCall(...parameters) {
+                performance.mark(methodName);
+                return method.apply(this, parameters);
+            };
+        }
+    });
+    return () => page.evaluate(() => performance.measure('recording', 'start', 'stop').duration / 1000);
+}
+
 describe('voice and video', () => {
     const { openDraft, openViewer } = useEditor();
 
-    // Runs in real time, so that the server measures the length of a real recording.
+    // Runs in real time, so that the server has to accept a real recording of full length.
     it('acceptance check 5: Free voice limit', async () => {
-        const { page, user } = await openDraft();
+        const { page } = await openDraft();
         await getButton(page, 'Voice').click();
         expect(await readText(page.getByRole('timer'))).toBe('1:00left of 1:00');
+        const readRecorderDurationSec = await measureRecorderDuration(page);
 
         await getButton(page, 'Start recording').click();
 
         await page.getByText('Stopped at your plan’s limit of 60 seconds.').waitFor({ timeout: 120_000 });
         await getButton(page, 'Done').click();
         await getItemRow(page, 1, 'CAPTURED LIVE.*Uploaded').waitFor();
-        const [voiceNote] = (await fetchRecord(user)).items;
-        // Chromium's synthetic microphone drops audio on a busy machine, so the file can be a little short.
-        expect(voiceNote.durationSec).toBeGreaterThanOrEqual(50);
-        expect(voiceNote.durationSec).toBeLessThanOrEqual(62);
+        // Not the file's length, because Chromium's synthetic microphone can drop audio on a busy machine.
+        expect(Math.round(await readRecorderDurationSec())).toBe(60);
     });
 
     it('acceptance check 6: Free video blocked', async () => {
@@ -97,7 +110,7 @@ describe('voice and video', () => {
         const viewer = await openViewer(await publishRecord(page));
         expect(await waitForVerdict(viewer)).toBe('SEALED');
         expect(await readText(getItemCard(viewer, 1))).toContain('CAPTURED LIVE');
-        await viewer.locator('video:visible').press('Space');
+        await getButton(viewer, 'Play video 1').click();
         await expect.poll(() => readPlayedSec(viewer)).toBeGreaterThan(0);
     });
 });

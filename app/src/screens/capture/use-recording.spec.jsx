@@ -108,6 +108,15 @@ describe('the voice recorder', () => {
         expect(screen.getByRole('timer')).toHaveTextContent('0:42left of 1:00');
     });
 
+    it('stops at exactly 60 seconds on Free', async () => {
+        const phone = await startRecording('Voice', { tier: 'free' });
+
+        await advanceTime(90);
+
+        expect(nativeState.audioRecorder.durationSec).toBe(60);
+        expect(await fetchItems(phone)).toMatchObject([{ durationSec: 60, uploadState: 'done' }]);
+    });
+
     it('shows the microphone’s level', async () => {
         await startRecording('Voice');
 
