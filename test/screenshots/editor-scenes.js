@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
@@ -16,11 +16,13 @@ import {
     attachFiles,
     chooseItemOption,
     createLargePhotoFile,
+    fetchRecord,
     getItemRow,
     openCamera,
     recordUntil,
     sealRecord,
     startRecord,
+    takePhoto,
 } from '../journeys/steps/editor-steps.js';
 import { corruptNextUpload, denyMediaAccess, limitUploadSpeed } from '../journeys/steps/fault-steps.js';
 import { readMediaFixture } from '../support/media-fixtures.js';
@@ -34,6 +36,8 @@ export async function captureEditorScenes({ server, appBrowser, saveScreenshots 
         { tier: 'pro', scenes: [captureVideo, captureProblems, captureProPublish] },
         { tier: 'free', scenes: [captureOffline, captureInterruption, captureDeniedAccess] },
         { tier: 'pro', scenes: [captureItemLimit] },
+        { tier: 'pro', scenes: [captureTamperedPublish, captureCameraFailure, captureRepeatedPublish] },
+        { tier: 'free', scenes: [captureSlowPublish] },
     ];
     for (const { tier, scenes } of sequences) {
         const user = await server.createUser(tier);
@@ -179,6 +183,61 @@ async function captureProPublish({ page, save }) {
     await restoreRequests();
     await sealRecord(page);
     await save('publish-sealed-pro');
+}
+
+async function captureTamperedPublish({ page, server, user, save }) {
+    await startRecord(page);
+    await takePhoto(page);
+    await page.route(
+        '**/check',
+        async (route) => {
+            const [photo] = (await fetchRecord(user)).items;
+            await writeFile((await server.getStoredPaths(photo.id)).original, 'replaced');
+            await route.continue();
+        },
+        { times: 1 },
+    );
+    await getButton(page, 'Publish').click();
+    await getButton(page, 'Seal record').click();
+    await getHeading(page, 'Don’t share this link').waitFor();
+    await save('publish-tampered');
+}
+
+async function captureCameraFailure({ page, save }) {
+    await startRecord(page);
+    await page.evaluate(() => {
+        // expo-camera requests its permission with `video: true`, and its preview with constraints.
+        navigator.mediaDevices.getUserMedia = async ({ video }) =>
+            video === true ? new MediaStream() : Promise.reject(new DOMException('In use', 'NotReadableError'));
+    });
+    await getButton(page, 'Photo').click();
+    await getButton(page, 'Try again').waitFor();
+    await save('camera-failed');
+    await getButton(page, 'Close').click();
+}
+
+async function captureRepeatedPublish({ page, user, save }) {
+    await addNote(page);
+    await getButton(page, 'Publish').click();
+    const { id } = await fetchRecord(user);
+    await user.requestOk('POST', `/records/${id}/publish`, { permanent: true });
+    await getButton(page, 'Seal record').click();
+    await getButton(page, 'View record').waitFor();
+    await save('publish-already-published');
+}
+
+async function captureSlowPublish({ page, save }) {
+    await startRecord(page);
+    await addNote(page);
+    const releaseRequests = await holdRequests(page, '**/publish');
+    await getButton(page, 'Publish').click();
+    await getButton(page, 'Seal record').click();
+    await page.getByText('This is taking a while.').waitFor();
+    await save('publish-slow');
+    await getButton(page, 'Close').click();
+    releaseRequests();
+    await getHeading(page, 'Already published').waitFor();
+    await save('editor-already-published');
 }
 
 async function captureOffline({ page, save }) {

@@ -25,6 +25,16 @@ async function switchOn(label) {
     await advanceTime();
 }
 
+async function sealTamperedRecord() {
+    const phone = await openSheet();
+    interceptCall(phone, '/check', (forwardRequest) => {
+        phone.server.tamperWithItem(phone.recordId, 0);
+        return forwardRequest();
+    });
+    await pressButton('Seal record');
+    await advanceTime(2);
+}
+
 describe('the Publish sheet', () => {
     it('counts the items under each label', async () => {
         await openSheet();
@@ -131,17 +141,17 @@ describe('the moment of sealing', () => {
     });
 
     it('warns, and does not celebrate, if the link fails the app’s own check', async () => {
-        const phone = await openSheet();
-        interceptCall(phone, '/check', (forwardRequest) => {
-            phone.server.tamperWithItem(phone.recordId, 0);
-            return forwardRequest();
-        });
-
-        await pressButton('Seal record');
-        await advanceTime(2);
+        await sealTamperedRecord();
 
         expect(screen.getByText('Don’t share this link')).toBeOnTheScreen();
         expect(notificationAsync).not.toHaveBeenCalled();
+    });
+
+    it('does not offer to share a link that fails the app’s own check', async () => {
+        await sealTamperedRecord();
+
+        expect(screen.getByText('TAMPERED')).toBeOnTheScreen();
+        expect(screen.queryByText('Share')).toBeNull();
     });
 
     it('does not say SEALED if the link could not be checked', async () => {
