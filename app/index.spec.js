@@ -1,5 +1,5 @@
 // Runs once for iOS and once for Android.
-import '@waxmark/test/native/native-mocks.js';
+import '@waxmark/test/app/device-mocks.js';
 
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone } from '@waxmark/test/app/test-phone.js';

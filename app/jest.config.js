@@ -7,7 +7,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-    roots: ['<rootDir>', '<rootDir>/../test/app', '<rootDir>/../test/native'],
+    roots: ['<rootDir>', '<rootDir>/../test/app'],
     setupFilesAfterEnv: ['<rootDir>/../test/app/jest-setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`, '/@react-native/babel-preset/'],
     // Its `exports` has only the `import` condition, which Jest's CommonJS resolver does not use.

@@ -1,7 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 
 import { StorageFullError } from '../../app/src/device/device-errors.js';
-import { buildJpeg, buildM4a, buildMp4 } from '../native/sample-media.js';
+import { buildJpeg, buildM4a, buildMp4 } from './sample-media.js';
 
 const SAMPLES = {
     photo: { extension: 'jpg', buildContent: buildJpeg },

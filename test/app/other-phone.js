@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-import { buildJpeg } from '../native/sample-media.js';
+import { buildJpeg } from './sample-media.js';
 
 const DEFAULT_ITEMS = [{ isLive: true }, {}, { text: 'Keys left with the agent.' }];
 

@@ -1,7 +1,7 @@
 import { LIMITS, MEGABYTE } from '@waxmark/core';
-import { createCacheFile, listFileUris, readContent } from '@waxmark/test/native/native-mocks.js';
-import { LOCATION_TEXT, readLocationFixture } from '@waxmark/test/native/location-fixtures.js';
-import { buildJpeg, buildM4a, buildMp4 } from '@waxmark/test/native/sample-media.js';
+import { createCacheFile, listFileUris, readContent } from '@waxmark/test/app/device-mocks.js';
+import { LOCATION_TEXT, readLocationFixture } from '@waxmark/test/app/location-fixtures.js';
+import { buildJpeg, buildM4a, buildMp4 } from '@waxmark/test/app/sample-media.js';
 import { Paths } from 'expo-file-system';
 
 import { StorageFullError } from '../device/device-errors.js';

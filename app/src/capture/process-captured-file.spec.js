@@ -1,6 +1,6 @@
-import { createCacheFile, readContent } from '@waxmark/test/native/native-mocks.js';
-import { LOCATION_TEXT, readLocationFixture } from '@waxmark/test/native/location-fixtures.js';
-import { buildJpeg, buildM4a, buildMp4 } from '@waxmark/test/native/sample-media.js';
+import { createCacheFile, readContent } from '@waxmark/test/app/device-mocks.js';
+import { LOCATION_TEXT, readLocationFixture } from '@waxmark/test/app/location-fixtures.js';
+import { buildJpeg, buildM4a, buildMp4 } from '@waxmark/test/app/sample-media.js';
 import sharp from 'sharp';
 
 import { files } from '../device/files.js';

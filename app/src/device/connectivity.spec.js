@@ -1,4 +1,4 @@
-import '@waxmark/test/native/native-mocks.js';
+import '@waxmark/test/app/device-mocks.js';
 
 import { SECOND_MS } from '@waxmark/core';
 import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@waxmark/core';
-import { createCacheFile } from '@waxmark/test/native/native-mocks.js';
+import { createCacheFile } from '@waxmark/test/app/device-mocks.js';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import { prepareDirectories } from './directories.js';

@@ -1,4 +1,4 @@
-import { createCacheFile, readContent, setAvailableDiskSpace } from '@waxmark/test/native/native-mocks.js';
+import { createCacheFile, readContent, setAvailableDiskSpace } from '@waxmark/test/app/device-mocks.js';
 import { File, Paths } from 'expo-file-system';
 
 import { StorageFullError } from './device-errors.js';

@@ -1,4 +1,4 @@
-import '@waxmark/test/native/native-mocks.js';
+import '@waxmark/test/app/device-mocks.js';
 
 import { hash } from 'node:crypto';
 

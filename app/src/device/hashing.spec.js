@@ -1,5 +1,5 @@
 import { MEGABYTE } from '@waxmark/core';
-import { createCacheFile } from '@waxmark/test/native/native-mocks.js';
+import { createCacheFile } from '@waxmark/test/app/device-mocks.js';
 import { File } from 'expo-file-system';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 

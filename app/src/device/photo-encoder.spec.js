@@ -1,4 +1,4 @@
-import { setAvailableDiskSpace } from '@waxmark/test/native/native-mocks.js';
+import { setAvailableDiskSpace } from '@waxmark/test/app/device-mocks.js';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { StorageFullError } from './device-errors.js';

@@ -1,4 +1,4 @@
-import { listFileUris } from '@waxmark/test/native/native-mocks.js';
+import { listFileUris } from '@waxmark/test/app/device-mocks.js';
 
 import Clipboard from '@react-native-clipboard/clipboard';
 import { waitFor } from '@testing-library/react-native';

@@ -1,4 +1,4 @@
-import { listFileUris, readContent } from '@waxmark/test/native/native-mocks.js';
+import { listFileUris, readContent } from '@waxmark/test/app/device-mocks.js';
 import { Paths } from 'expo-file-system';
 
 import { tokenStore } from './token-store.js';

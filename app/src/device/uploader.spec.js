@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { MEGABYTE } from '@waxmark/core';
-import { createCacheFile, listFileUris, readContent } from '@waxmark/test/native/native-mocks.js';
+import { createCacheFile, listFileUris, readContent } from '@waxmark/test/app/device-mocks.js';
 import { File, Paths } from 'expo-file-system';
 
 import { StorageFullError } from './device-errors.js';

@@ -1,5 +1,5 @@
 import { LIMITS, MEGABYTE } from '@waxmark/core';
-import { setAvailableDiskSpace } from '@waxmark/test/native/native-mocks.js';
+import { setAvailableDiskSpace } from '@waxmark/test/app/device-mocks.js';
 
 import { StorageFullError } from './device-errors.js';
 import { videoRecorder } from './video-recorder.js';

@@ -5,9 +5,9 @@
  */
 import { hash } from 'node:crypto';
 
-import { createCacheFile, readContent } from '@waxmark/test/native/native-mocks.js';
-import { LOCATION_TEXT, readLocationFixture } from '@waxmark/test/native/location-fixtures.js';
-import { buildBox, buildMp4 } from '@waxmark/test/native/sample-media.js';
+import { createCacheFile, readContent } from '@waxmark/test/app/device-mocks.js';
+import { LOCATION_TEXT, readLocationFixture } from '@waxmark/test/app/location-fixtures.js';
+import { buildBox, buildMp4 } from '@waxmark/test/app/sample-media.js';
 import fc from 'fast-check';
 import { ALL_FORMATS, BufferSource, EncodedPacketSink, Input } from 'mediabunny';
 

@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 const TIMESCALE = 1000;
 const MIN_CONTENT_BYTES = 32;
 
-export function encodeUint32s(...values) {
+function encodeUint32s(...values) {
     const buffer = Buffer.alloc(values.length * 4);
     values.forEach((value, index) => buffer.writeUInt32BE(value, index * 4));
     return buffer;
