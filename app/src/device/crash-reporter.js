@@ -1,7 +1,7 @@
-// The rules for what a crash report may contain. This module is pure, so the browser stand-in applies them too.
+// The rules for what a crash report may contain. This module is pure, and imports no native library.
 
 const ERROR_NAME_PATTERN = /^[A-Za-z]{0,40}(Error|Exception)$/;
-const ERROR_CODE_PATTERN = /^([a-z]+(-[a-z]+)*|E[A-Z_]+)$/;
+const ERROR_CODE_PATTERN = /^([a-z]+([-_][a-z]+)*|E[A-Z_]+)$/;
 const HTTP_METHOD_PATTERN = /^(GET|HEAD|POST|PATCH|DELETE)$/i;
 // A segment is a parameter name or a lower-case word that is shorter than a slug.
 const ROUTE_PATTERN = /^(\/(:[A-Za-z]+|[a-z-]{1,16}))+$/;

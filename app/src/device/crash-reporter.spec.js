@@ -32,6 +32,11 @@ describe('crash reports', () => {
         expect(report.stack).toBe(`TypeError: TypeError (ERR_UPLOAD)\n${frames}`);
     });
 
+    it('keep the OAuth code that says why a Google sign-in failed', () => {
+        const error = Object.assign(new Error(USER_TEXT), { code: 'invalid_grant' });
+        expect(captureReport((reporter) => reporter.reportError(error)).message).toBe('Error (invalid_grant)');
+    });
+
     it('describe a failed call by its route', () => {
         const call = { method: 'post', route: '/records/:id/publish', status: 409, code: 'draft-changed' };
         const report = captureReport((reporter) => reporter.reportFailedCall(call));

@@ -19,6 +19,9 @@ export function startCrashlytics() {
 /**
  * getCrashlytics installs a global handler that reports an uncaught error with its message, and then passes it to
  * React Native, which puts that message in a native crash. This handler runs ahead of both.
+ *
+ * Crashlytics also reports unhandled rejections unredacted, but only those of the `promise` polyfill, which React
+ * Native does not install on Hermes.
  */
 function redactUncaughtErrors() {
     const crashlyticsHandler = ErrorUtils.getGlobalHandler();
