@@ -1,5 +1,5 @@
 import { LIMITS } from '@waxmark/core';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { ACCOUNT_PASSWORD, createEmail, createWrongCode } from '../support/accounts.js';
 import { createContractClient } from './contract-client.js';
@@ -9,11 +9,11 @@ async function requestSignUp(backend) {
     const anonymous = createContractClient(backend);
     const credentials = { email: createEmail(), password: ACCOUNT_PASSWORD };
     await anonymous.register({ ...credentials, displayName: 'Sam' });
-    return { anonymous, credentials, code: backend.getMailedCode(credentials.email) };
+    return { anonymous, credentials, code: backend.readMailCode(credentials.email) };
 }
 
 export function defineAccountTests() {
-    test('a mailed code creates a Free account', async ({ backend }) => {
+    it('a mailed code creates a Free account', async ({ backend }) => {
         const { anonymous, credentials, code } = await requestSignUp(backend);
 
         const { token, user } = await anonymous.verifyEmail({ ...credentials, code });
@@ -29,51 +29,51 @@ export function defineAccountTests() {
         expect(await createContractClient(backend, token).getAccount()).toEqual({ user, limits: LIMITS.free });
     });
 
-    test('a wrong code is refused', async ({ backend }) => {
+    it('a wrong code is refused', async ({ backend }) => {
         const { anonymous, credentials, code } = await requestSignUp(backend);
 
         await expectRefusal(anonymous.verifyEmail({ ...credentials, code: createWrongCode(code) }), 400, 'wrong-code');
     });
 
-    test('after a reset only the new password signs in', async ({ backend }) => {
+    it('after a reset only the new password signs in', async ({ backend }) => {
         const { anonymous, credentials, code } = await requestSignUp(backend);
         await anonymous.verifyEmail({ ...credentials, code });
         const newCredentials = { email: credentials.email, password: 'a brand new password' };
 
         await anonymous.requestPasswordReset({ email: credentials.email });
-        await anonymous.resetPassword({ ...newCredentials, code: backend.getMailedCode(credentials.email) });
+        await anonymous.resetPassword({ ...newCredentials, code: backend.readMailCode(credentials.email) });
 
         await expectRefusal(anonymous.signInWithPassword(credentials), 401, 'sign-in-failed');
         expect(await anonymous.signInWithPassword(newCredentials)).toHaveProperty('token');
     });
 
-    test('a forged Google token is refused', async ({ backend }) => {
+    it('a forged Google token is refused', async ({ backend }) => {
         await expectRefusal(createContractClient(backend).signInWithGoogle('forged'), 401, 'sign-in-failed');
     });
 
-    test.for(['signOut', 'deleteAccount'])('%s ends the session', async (callName, { client }) => {
+    it.for(['signOut', 'deleteAccount'])('%s ends the session', async (callName, { client }) => {
         await client[callName]();
 
         await expectRefusal(client.getAccount(), 401, 'unauthorized');
     });
 
-    test('a confirmed purchase gives Pro', async ({ backend, client }) => {
+    it('a confirmed purchase gives Pro', async ({ backend, client }) => {
         const { user } = await client.submitPurchase(backend.createProof());
 
         expect(user).toMatchObject({ tier: 'pro', proExpiresAt: expect.any(String) });
     });
 
-    test('a forged purchase is refused', async ({ client }) => {
+    it('a forged purchase is refused', async ({ client }) => {
         await expectRefusal(client.submitPurchase('forged'), 400, 'purchase-invalid');
     });
 
-    test('another account’s record and item are not found', async ({ backend, client, recordId }) => {
+    it('another account’s record and item are not found', async ({ backend, client, recordId }) => {
         const note = await client.addNote(recordId);
-        const stranger = createContractClient(backend, (await backend.createSession('pro')).token);
+        const otherClient = createContractClient(backend, (await backend.createSession('pro')).token);
 
-        await expectRefusal(stranger.getRecord(recordId), 404, 'not-found');
-        await expectRefusal(stranger.createRecord({ id: recordId }), 404, 'not-found');
-        await expectRefusal(stranger.addNote(recordId), 404, 'not-found');
-        await expectRefusal(stranger.deleteItem(note.id), 404, 'not-found');
+        await expectRefusal(otherClient.getRecord(recordId), 404, 'not-found');
+        await expectRefusal(otherClient.createRecord({ id: recordId }), 404, 'not-found');
+        await expectRefusal(otherClient.addNote(recordId), 404, 'not-found');
+        await expectRefusal(otherClient.deleteItem(note.id), 404, 'not-found');
     });
 }

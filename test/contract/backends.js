@@ -11,9 +11,7 @@ import { createMemoryServer } from '../memory-server/memory-server.js';
 import { buildSessionReply } from '../memory-server/replies.js';
 import { createLocalProof, readMailCode } from '../support/accounts.js';
 import { findFreePort, startTestServer } from '../support/test-server.js';
-
-const SAFARI_USER_AGENT =
-    'Mozilla/5.0 (iPhone; CPU iPhone OS 17_4 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/17.4 Mobile/15E148 Safari/604.1';
+import { USER_AGENTS } from '../support/user-agents.js';
 
 async function startRealBackend() {
     const server = await startTestServer();
@@ -21,9 +19,9 @@ async function startRealBackend() {
         url: server.url,
         createSession: server.createUser,
         createProof: createLocalProof,
-        getMailedCode: (email) => readMailCode(server, email),
+        readMailCode: (email) => readMailCode(server, email),
         advanceClock: (durationMs) => server.advanceClock(durationMs / SECOND_MS),
-        openLink: ({ slug }) => server.anonymous.openLink(slug, {}, { 'User-Agent': SAFARI_USER_AGENT }),
+        openLink: ({ slug }) => server.anonymous.openLink(slug, {}, { 'User-Agent': USER_AGENTS.safari }),
         damageFile: async (item) => writeFile((await server.getStoredPaths(item.id)).original, 'changed'),
         close: () => server.close(),
     };
@@ -44,7 +42,7 @@ async function startMemoryBackend() {
         url: server.origin,
         createSession: (tier) => buildSessionReply(server.database, server.database.createUser({ tier })),
         createProof: () => PROOF_PREFIX,
-        getMailedCode: server.getMailedCode,
+        readMailCode: server.readMailCode,
         advanceClock: server.advanceClock,
         openLink: ({ id }) => server.addReceipt(id),
         damageFile: (item) => server.tamperWithItem(item.recordId, item.position),

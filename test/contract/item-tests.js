@@ -1,5 +1,5 @@
 import { describeSizeLimit, hashText, LIMITS, MINUTE_MS } from '@waxmark/core';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { describeFile } from '../support/api-client.js';
 import { readMediaFixture } from '../support/media-fixtures.js';
@@ -19,7 +19,7 @@ async function recordVoice({ backend, client, recordId }, { fileName, elapsedMs 
 }
 
 export function defineItemTests() {
-    test('a photo that claims a ticket is live, with the ticket’s time', async ({ client, recordId }) => {
+    it('a photo that claims a ticket is live, with the ticket’s time', async ({ client, recordId }) => {
         const ticket = await client.createTicket('photo');
 
         const { item, content, body } = await client.declareFile(recordId, { ticketId: ticket.id });
@@ -47,7 +47,7 @@ export function defineItemTests() {
         });
     });
 
-    test('repeating a claim, even late, changes nothing', async ({ backend, client, recordId }) => {
+    it('repeating a claim, even late, changes nothing', async ({ backend, client, recordId }) => {
         const { item, body } = await client.declareFile(recordId, {
             ticketId: (await client.createTicket('photo')).id,
         });
@@ -56,7 +56,7 @@ export function defineItemTests() {
         expect(await client.createItem(body)).toEqual(item);
     });
 
-    test('a used ticket downgrades the item', async ({ client, recordId }) => {
+    it('a used ticket downgrades the item', async ({ client, recordId }) => {
         const { id: ticketId } = await client.createTicket('photo');
         await client.declareFile(recordId, { ticketId });
 
@@ -65,7 +65,7 @@ export function defineItemTests() {
         expect(item).toMatchObject({ origin: 'attached', serverCapturedAt: null, downgradeReason: 'ticket-used' });
     });
 
-    test('an expired ticket downgrades the item', async ({ backend, client, recordId }) => {
+    it('an expired ticket downgrades the item', async ({ backend, client, recordId }) => {
         const { id: ticketId } = await client.createTicket('photo');
         await backend.advanceClock(11 * MINUTE_MS);
 
@@ -74,7 +74,7 @@ export function defineItemTests() {
         expect(item).toMatchObject({ origin: 'attached', serverCapturedAt: null, downgradeReason: 'ticket-expired' });
     });
 
-    test('a 10-minute recording whose hash comes after 15 minutes stays live', async (context) => {
+    it('a 10-minute recording whose hash comes after 15 minutes stays live', async (context) => {
         await context.client.submitPurchase(context.backend.createProof());
 
         const item = await recordVoice(context, { fileName: 'voice-600s.m4a', elapsedMs: 15 * MINUTE_MS });
@@ -82,19 +82,19 @@ export function defineItemTests() {
         expect(item).toMatchObject({ origin: 'live', uploadState: 'done', durationSec: 600 });
     });
 
-    test('a short recording whose hash comes after 15 minutes is downgraded', async (context) => {
+    it('a short recording whose hash comes after 15 minutes is downgraded', async (context) => {
         const item = await recordVoice(context, { fileName: 'voice.m4a', elapsedMs: 15 * MINUTE_MS });
 
         expect(item).toMatchObject({ origin: 'attached', serverCapturedAt: null, downgradeReason: 'hash-late' });
     });
 
-    test('a hash that was sent cannot change', async ({ client, recordId }) => {
+    it('a hash that was sent cannot change', async ({ client, recordId }) => {
         const { item } = await client.declareFile(recordId);
 
         await expectRefusal(client.updateItem(item.id, describeFile(await createPhoto())), 409, 'hash-fixed');
     });
 
-    test('an upload resumes from the server’s offset', async ({ client, recordId }) => {
+    it('an upload resumes from the server’s offset', async ({ client, recordId }) => {
         const { item, content } = await client.declareFile(recordId);
 
         expect(await client.sendRange(item, content, 0, 100)).toBe(100);
@@ -103,13 +103,13 @@ export function defineItemTests() {
         expect(await client.getUploadOffset(item.uploadUrl)).toBe(content.length);
     });
 
-    test('a chunk at another offset is refused', async ({ client, recordId }) => {
+    it('a chunk at another offset is refused', async ({ client, recordId }) => {
         const { item, content } = await client.declareFile(recordId);
 
         await expect(client.sendRange(item, content, 100)).rejects.toMatchObject({ status: 409 });
     });
 
-    test('changed bytes fail the item, and Retry takes the right ones', async ({ client, recordId }) => {
+    it('changed bytes fail the item, and Retry takes the right ones', async ({ client, recordId }) => {
         const { item, content } = await client.declareFile(recordId);
 
         const failedItem = await client.uploadFile(item, Buffer.alloc(content.length));
@@ -119,7 +119,7 @@ export function defineItemTests() {
         expect(retriedItem).toMatchObject({ uploadState: 'done', failureReason: null });
     });
 
-    test.for([
+    it.for([
         ['voice-63s.m4a', 'too-long'],
         ['video.mp4', 'wrong-kind'],
         ['README.md', 'unsupported-type'],
@@ -129,7 +129,7 @@ export function defineItemTests() {
         expect(item).toMatchObject({ uploadState: 'failed', failureReason });
     });
 
-    test.for([
+    it.for([
         [{ status: 400, code: 'empty-file' }, { bytes: 0 }],
         [{ status: 403, code: 'pro-required' }, { kind: 'video' }],
         [
@@ -142,7 +142,7 @@ export function defineItemTests() {
         await expect(client.createItem(body)).rejects.toMatchObject(refusal);
     });
 
-    test('an item over the count limit is refused', async ({ client, recordId }) => {
+    it('an item over the count limit is refused', async ({ client, recordId }) => {
         for (let index = 0; index < LIMITS.free.maxItems; index += 1) {
             await client.addNote(recordId);
         }
@@ -150,19 +150,19 @@ export function defineItemTests() {
         await expectRefusal(client.addNote(recordId), 409, 'too-many-items');
     });
 
-    test('an edited note gets the hash of its new text', async ({ client, recordId }) => {
+    it('an edited note gets the hash of its new text', async ({ client, recordId }) => {
         const note = await client.updateItem((await client.addNote(recordId)).id, { text: ' Café ☕\n' });
 
         expect(note).toMatchObject({ text: ' Café ☕\n', contentHash: hashText(' Café ☕\n'), uploadState: 'done' });
     });
 
-    test('repeating a note’s creation with other text keeps the first text', async ({ client, recordId }) => {
+    it('repeating a note’s creation with other text keeps the first text', async ({ client, recordId }) => {
         const note = await client.addNote(recordId);
 
         expect(await client.createItem({ id: note.id, recordId, kind: 'note', text: 'Other text' })).toEqual(note);
     });
 
-    test('a removed item is not found', async ({ client, recordId }) => {
+    it('a removed item is not found', async ({ client, recordId }) => {
         const { item } = await client.declareFile(recordId);
 
         await client.deleteItem(item.id);

@@ -1,5 +1,5 @@
 import { checkOpenReply, computeSealHash, DAY_MS, LIMITS, parseLink } from '@waxmark/core';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { expectRefusal } from './expect-refusal.js';
 
@@ -14,7 +14,7 @@ async function checkLink(client, recordId, url) {
 }
 
 export function defineRecordTests() {
-    test('repeating a draft’s creation changes nothing', async ({ client, recordId }) => {
+    it('repeating a draft’s creation changes nothing', async ({ client, recordId }) => {
         expect(await client.createRecord({ id: recordId, title: 'Another title' })).toEqual({
             id: recordId,
             title: 'Move-out, Flat 4B',
@@ -34,19 +34,19 @@ export function defineRecordTests() {
         });
     });
 
-    test('a draft can be untitled', async ({ client, recordId }) => {
+    it('a draft can be untitled', async ({ client, recordId }) => {
         expect(await client.createRecord({ title: '' })).toMatchObject({ title: '' });
         expect(await client.updateRecord(recordId, { title: '  ' })).toMatchObject({ title: '' });
     });
 
-    test('a new order must name every item', async ({ client, recordId }) => {
+    it('a new order must name every item', async ({ client, recordId }) => {
         const itemIds = [(await client.addNote(recordId)).id, (await client.addNote(recordId)).id].reverse();
 
         await expectRefusal(client.updateRecord(recordId, { itemIds: [itemIds[0]] }), 409, 'items-changed');
         expect((await client.updateRecord(recordId, { itemIds })).items.map((item) => item.id)).toEqual(itemIds);
     });
 
-    test('the list comes in pages, newest first', async ({ client, recordId }) => {
+    it('the list comes in pages, newest first', async ({ client, recordId }) => {
         for (let index = 0; index < 30; index += 1) {
             await client.createRecord({ title: `Parcel ${index}` });
         }
@@ -58,13 +58,13 @@ export function defineRecordTests() {
         expect(secondPage).toMatchObject({ records: [{ id: recordId }], nextCursor: null });
     });
 
-    test('a search ignores case and accents', async ({ client }) => {
+    it('a search ignores case and accents', async ({ client }) => {
         const { id } = await client.createRecord({ title: 'Café & bar' });
 
         expect(await client.listRecords({ q: 'CAFE &' })).toMatchObject({ records: [{ id }] });
     });
 
-    test('a record seals with the fingerprint that the app computes', async ({ client, recordId }) => {
+    it('a record seals with the fingerprint that the app computes', async ({ client, recordId }) => {
         const photo = await client.addFile(recordId, { ticketId: (await client.createTicket('photo')).id });
         const sealHash = computeSealHash({
             title: 'Move-out, Flat 4B',
@@ -76,7 +76,7 @@ export function defineRecordTests() {
         expect(await checkLink(client, recordId, url)).toMatchObject({ verdict: 'sealed', sealed: { sealHash } });
     });
 
-    test('a file changed after sealing makes the check say tampered', async ({ backend, client, recordId }) => {
+    it('a file changed after sealing makes the check say tampered', async ({ backend, client, recordId }) => {
         const photo = await client.addFile(recordId);
         const { url } = await client.publishRecord(recordId, {});
 
@@ -89,7 +89,7 @@ export function defineRecordTests() {
         });
     });
 
-    test('a file damaged before sealing fails for Retry', async ({ backend, client, recordId }) => {
+    it('a file damaged before sealing fails for Retry', async ({ backend, client, recordId }) => {
         const photo = await client.addFile(recordId);
         await backend.damageFile(photo);
 
@@ -100,7 +100,7 @@ export function defineRecordTests() {
         });
     });
 
-    test('an unfinished draft cannot be published', async ({ client, recordId }) => {
+    it('an unfinished draft cannot be published', async ({ client, recordId }) => {
         await expectRefusal(client.publishRecord(recordId, {}), 409, 'no-items');
         await client.declareFile(recordId);
         await expectRefusal(client.publishRecord(recordId, {}), 409, 'uploads-incomplete');
@@ -108,15 +108,15 @@ export function defineRecordTests() {
         await expectRefusal(client.publishRecord(recordId, {}), 409, 'title-required');
     });
 
-    test('a draft with another fingerprint is not sealed', async (context) => {
+    it('a draft with another fingerprint is not sealed', async (context) => {
         await expectRefusal(publishNote(context, { sealHash: '0'.repeat(64) }), 409, 'draft-changed');
     });
 
-    test('a password needs Pro', async (context) => {
+    it('a password needs Pro', async (context) => {
         await expectRefusal(publishNote(context, { password: 'secret' }), 403, 'pro-required');
     });
 
-    test('publishing can be repeated, but only with the same options', async (context) => {
+    it('publishing can be repeated, but only with the same options', async (context) => {
         const { client, recordId } = context;
         const reply = await publishNote(context);
 
@@ -124,7 +124,7 @@ export function defineRecordTests() {
         await expectRefusal(client.publishRecord(recordId, { password: 'secret' }), 409, 'already-published');
     });
 
-    test('a published record cannot be changed', async (context) => {
+    it('a published record cannot be changed', async (context) => {
         const { client, recordId } = context;
         await publishNote(context);
 
@@ -132,7 +132,7 @@ export function defineRecordTests() {
         await expectRefusal(client.addNote(recordId), 409, 'record-published');
     });
 
-    test('a Free link is listed as expired after its lifetime', async (context) => {
+    it('a Free link is listed as expired after its lifetime', async (context) => {
         await publishNote(context);
 
         await context.backend.advanceClock(LIMITS.free.linkDays * DAY_MS);
@@ -141,7 +141,7 @@ export function defineRecordTests() {
         expect(records).toMatchObject([{ id: context.recordId, status: 'expired', branding: true }]);
     });
 
-    test('receipts are listed only with Pro', async (context) => {
+    it('receipts are listed only with Pro', async (context) => {
         const { backend, client, recordId } = context;
         await backend.openLink({ id: recordId, ...(await publishNote(context)) });
         await expectRefusal(client.listReceipts(recordId, {}), 403, 'pro-required');
@@ -158,7 +158,7 @@ export function defineRecordTests() {
         });
     });
 
-    test('a deleted record is not found', async (context) => {
+    it('a deleted record is not found', async (context) => {
         const { client, recordId } = context;
         await publishNote(context);
 

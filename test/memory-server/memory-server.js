@@ -75,7 +75,7 @@ export function createMemoryServer({ origin = 'http://waxmark.test' } = {}) {
         advanceClock: (durationMs) => database.advanceClock(durationMs),
         setTier: (userId, tier) => database.setTier(userId, tier),
         revokeSessions: () => database.userIdsByToken.clear(),
-        getMailedCode: (email) => database.mails.find(({ to }) => to === email).code,
+        readMailCode: (email) => database.mails.find(({ to }) => to === email).code,
 
         addReceipt(recordId, fields) {
             const defaults = { country: null, countryName: null, userAgentFamily: 'Safari', passwordOk: true };
