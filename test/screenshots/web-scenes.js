@@ -1,4 +1,5 @@
-// Every state of the web pages. `npm run screenshots` photographs them, and test/viewer/accessibility.spec.js audits them.
+// Every state of the web pages. `npm run screenshots` captures them, and
+// test/viewer/accessibility.spec.js audits them.
 import { rm, writeFile } from 'node:fs/promises';
 
 import { buildLink } from '@waxmark/core';
@@ -130,11 +131,11 @@ async function captureTampered({ server, page, saveScene }) {
 async function captureFailures({ server, page, saveScene }) {
     const { owner, record } = await publishMoveOut(server);
     await page.route(MEDIA_URL_PATTERN, (route) => route.abort());
-    const heldOpen = new Promise((resolve) => page.route(OPEN_URL_PATTERN, resolve, { times: 1 }));
+    const pendingOpenRoute = new Promise((resolve) => page.route(OPEN_URL_PATTERN, resolve, { times: 1 }));
     await page.goto(record.url);
     await saveScene('viewer-checking');
 
-    await (await heldOpen).abort();
+    await (await pendingOpenRoute).abort();
     await waitForHeading(page, 'This record couldn’t be checked');
     await saveScene('viewer-load-error');
 

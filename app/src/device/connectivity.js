@@ -15,7 +15,7 @@ export function createConnectivity(apiUrl) {
         useNativeReachability: false,
         // Any status counts: an unhealthy server's calls report their own errors.
         async reachabilityTest() {
-            // NetInfo still passes on Android's own verdict of "no internet", and does not retract it after a probe.
+            // NetInfo still forwards Android's `isInternetReachable: false`, and does not update it after a probe.
             stateSetters.forEach((setOnline) => setOnline(true));
             return true;
         },
@@ -33,7 +33,7 @@ export function createConnectivity(apiUrl) {
 
         stateSetters.add(setOnline);
         const removeNetInfoListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-            // Both are null while unknown, which must not hold up a capture.
+            // Both are null while unknown, which must not block a capture.
             setOnline(isConnected !== false && isInternetReachable !== false);
         });
         // iOS sends no network events to an app in the background.

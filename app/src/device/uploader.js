@@ -35,12 +35,12 @@ async function copyRange({ fileName, offset, length }, destination) {
     for (let copiedBytes = 0; copiedBytes < length; copiedBytes += COPY_BLOCK_BYTES) {
         const blockLength = Math.min(COPY_BLOCK_BYTES, length - copiedBytes);
         writeBytesAt(destination, copiedBytes, await files.readRange(fileName, offset + copiedBytes, blockLength));
-        await yieldToScreen();
+        await yieldToEventLoop();
     }
 }
 
 /** File handles are synchronous, so a long copy would delay touches. In the background, Android pauses timers. */
-async function yieldToScreen() {
+async function yieldToEventLoop() {
     if (AppState.currentState === 'active') {
         await new Promise((resolve) => setTimeout(resolve));
     }

@@ -4,11 +4,11 @@ import { Text } from './Text.jsx';
 import { useColors } from './theme.js';
 import { TONES } from './tones.js';
 
-export function Badge({ label, tone = 'neutral', style }) {
+export function Badge({ label, tone }) {
     const colors = useColors();
     const { foreground, background } = TONES[tone];
     return (
-        <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
+        <View style={[styles.badge, { backgroundColor: colors[background] }]}>
             <Text variant="badge" color={foreground}>
                 {label}
             </Text>

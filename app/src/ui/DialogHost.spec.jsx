@@ -26,14 +26,14 @@ function HostedScreen({ children }) {
     );
 }
 
-/** Opens a confirmation, and returns `{ dialogs, answer }`, where `answer` is the promise of the user's choice. */
+/** Opens a confirmation, and returns `{ dialogs, resultPromise }`. The promise resolves with the user's choice. */
 function openConfirmation() {
     const dialogs = renderHook(useDialogs, { wrapper: HostedScreen }).result.current;
-    let answer;
+    let resultPromise;
     act(() => {
-        answer = dialogs.showConfirmation(QUESTION);
+        resultPromise = dialogs.showConfirmation(QUESTION);
     });
-    return { dialogs, answer };
+    return { dialogs, resultPromise };
 }
 
 describe('a dialog', () => {
@@ -52,22 +52,22 @@ describe('a dialog', () => {
     it('is cancelled by the Android back button, which then does not leave the screen', async () => {
         jest.replaceProperty(Platform, 'OS', 'android');
         const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-        const { answer } = openConfirmation();
+        const { resultPromise } = openConfirmation();
         // Android calls the newest listener first, and stops at one that returns true.
         const [, newestListener] = addBackListener.mock.lastCall;
 
         act(() => expect(newestListener()).toBe(true));
 
-        await expect(answer).resolves.toBe(false);
+        await expect(resultPromise).resolves.toBe(false);
     });
 
     it('stays open when an alert arrives, and the alert follows it', async () => {
-        const { dialogs, answer } = openConfirmation();
+        const { dialogs, resultPromise } = openConfirmation();
 
         act(() => void dialogs.showAlert({ title: 'Upload failed', message: 'Try again.' }));
         fireEvent.press(screen.getByRole('button', { name: 'Delete record' }));
 
-        await expect(answer).resolves.toBe(true);
+        await expect(resultPromise).resolves.toBe(true);
         expect(screen.getByText('Upload failed')).toBeOnTheScreen();
     });
 });

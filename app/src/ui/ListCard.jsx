@@ -3,9 +3,9 @@ import { Children, Fragment } from 'react';
 import { Card, Divider } from './Card.jsx';
 
 /** A Card with a divider between each pair of children. */
-export function ListCard({ children, ...cardProps }) {
+export function ListCard({ children }) {
     return (
-        <Card isPadded={false} {...cardProps}>
+        <Card isPadded={false}>
             {Children.toArray(children).map((row, index) => (
                 <Fragment key={row.key}>
                     {index > 0 && <Divider />}

@@ -15,7 +15,7 @@ import { Touchable } from '../../ui/Touchable.jsx';
 
 const MAX_WINDOW_FRACTION = 0.42;
 
-/** The item's label and time, which are always visible, and its further facts on request. */
+/** The item's label and time, which are always visible, and an expandable list of its other fields. */
 export function ItemDetails({ item }) {
     const { height } = useWindowDimensions();
     const [isExpanded, setIsExpanded] = useState(false);
@@ -44,7 +44,7 @@ export function ItemDetails({ item }) {
             {isExpanded && (
                 <View style={styles.section}>
                     <Divider />
-                    {listFacts(item).map(({ label, value, variant }) => (
+                    {listDetailFields(item).map(({ label, value, variant }) => (
                         <View key={label}>
                             <Text variant="overline" color="secondaryText">
                                 {label}
@@ -60,14 +60,14 @@ export function ItemDetails({ item }) {
     );
 }
 
-function listFacts(item) {
+function listDetailFields(item) {
     const isLive = item.origin === 'live';
     const fileParts = [
         describeKind(item),
         item.bytes && formatBytes(item.bytes),
         item.width && `${item.width} × ${item.height}`,
     ];
-    const facts = [
+    const fields = [
         { label: 'Contents', variant: 'caption', value: fileParts.filter(Boolean).join(' · ') },
         { label: 'In your time zone', variant: 'caption', value: isLive && formatLocalDateTime(item.serverCapturedAt) },
         { label: 'Item’s fingerprint', variant: 'mono', value: item.contentHash },
@@ -77,7 +77,7 @@ function listFacts(item) {
             value: isLive && item.hashReceivedAt && formatUtcDateTime(item.hashReceivedAt),
         },
     ];
-    return facts.filter((fact) => fact.value);
+    return fields.filter((field) => field.value);
 }
 
 const styles = StyleSheet.create({

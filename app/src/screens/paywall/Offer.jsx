@@ -9,30 +9,30 @@ import { ReopeningNotice } from './ReopeningNotice.jsx';
 
 /** Offers the plans only once it can also name the expired links that a purchase would open again. */
 export function Offer() {
-    const catalog = usePlans();
-    const reopening = useReopeningRecords();
+    const plansQuery = usePlans();
+    const reopeningQuery = useReopeningRecords();
 
-    if (!catalog.isAvailable) {
+    if (!plansQuery.isAvailable) {
         return (
             <Notice message="Purchases aren’t available in this version of the app. Free records still get the full seal." />
         );
     }
-    if (catalog.isLoading || reopening.isLoading) {
+    if (plansQuery.isLoading || reopeningQuery.isLoading) {
         return <Spinner label="Loading plans" size="large" style={styles.spinner} />;
     }
-    const error = catalog.error ?? reopening.error;
-    if (error || catalog.plans.length === 0) {
+    const error = plansQuery.error ?? reopeningQuery.error;
+    if (error || plansQuery.plans.length === 0) {
         return (
             <LoadErrorNotice
                 message={error?.message ?? 'The store has no plans on sale just now.'}
-                onRetry={() => Promise.all([catalog.refresh(), reopening.refresh()])}
+                onRetry={() => Promise.all([plansQuery.refresh(), reopeningQuery.refresh()])}
             />
         );
     }
     return (
         <>
-            {reopening.records.length > 0 && <ReopeningNotice records={reopening.records} />}
-            <PurchaseForm plans={catalog.plans} />
+            {reopeningQuery.records.length > 0 && <ReopeningNotice records={reopeningQuery.records} />}
+            <PurchaseForm plans={plansQuery.plans} />
         </>
     );
 }

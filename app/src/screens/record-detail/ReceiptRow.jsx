@@ -1,8 +1,7 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatLocalDateTime } from '../../ui/format-dates.js';
 import { Text } from '../../ui/Text.jsx';
-import { Touchable } from '../../ui/Touchable.jsx';
 
 export function ReceiptRow({ receipt }) {
     return (
@@ -17,20 +16,6 @@ export function ReceiptRow({ receipt }) {
     );
 }
 
-/** DB-IP's licence (CC BY 4.0) requires this link wherever a country from its database is shown. */
-export function CountryCredit({ receipts }) {
-    if (!receipts.some((receipt) => receipt.countryName)) {
-        return null;
-    }
-    return (
-        <Touchable role="link" style={styles.credit} onPress={() => Linking.openURL('https://db-ip.com')}>
-            <Text variant="footnote" color="secondaryText" style={styles.creditLabel}>
-                IP Geolocation by DB-IP
-            </Text>
-        </Touchable>
-    );
-}
-
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
@@ -42,6 +27,4 @@ const styles = StyleSheet.create({
         paddingVertical: 14,
     },
     visitor: { flexShrink: 1 },
-    credit: { alignSelf: 'center', justifyContent: 'center', marginVertical: -10 },
-    creditLabel: { textDecorationLine: 'underline' },
 });

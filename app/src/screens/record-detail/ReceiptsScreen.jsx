@@ -5,7 +5,8 @@ import { LoadErrorNotice } from '../../ui/LoadError.jsx';
 import { Screen } from '../../ui/Screen.jsx';
 import { ScreenList } from '../../ui/ScreenList.jsx';
 import { Text } from '../../ui/Text.jsx';
-import { CountryCredit, ReceiptRow } from './ReceiptRow.jsx';
+import { CountryCredit } from './CountryCredit.jsx';
+import { ReceiptRow } from './ReceiptRow.jsx';
 
 const OPENS_WORDING = {
     title: 'View receipts',

@@ -12,27 +12,28 @@ import { ListRow } from '../../ui/ListRow.jsx';
 import { Section } from '../../ui/Section.jsx';
 import { Spinner } from '../../ui/Spinner.jsx';
 import { Text } from '../../ui/Text.jsx';
-import { CountryCredit, ReceiptRow } from './ReceiptRow.jsx';
+import { CountryCredit } from './CountryCredit.jsx';
+import { ReceiptRow } from './ReceiptRow.jsx';
 
 const LATEST_RECEIPT_COUNT = 3;
 
-/** The latest opens of a link, leading to the full lists. `opens` is what useReceipts returns. */
-export function ReceiptsSummary({ recordId, opens }) {
+/** The latest opens of a link, leading to the full lists. `receiptsQuery` is what useReceipts returns. */
+export function ReceiptsSummary({ recordId, receiptsQuery }) {
     const navigation = useNavigation();
     const { tier } = useSession();
 
-    if (tier === 'free' || opens.isLoading || opens.error) {
+    if (tier === 'free' || receiptsQuery.isLoading || receiptsQuery.error) {
         return (
             <Section title="View receipts">
                 <ListCard>
-                    <UnavailableReceipts tier={tier} opens={opens} />
+                    <UnavailableReceipts tier={tier} receiptsQuery={receiptsQuery} />
                 </ListCard>
             </Section>
         );
     }
 
-    const { openCount, wrongPasswordCount } = opens;
-    const latestReceipts = opens.receipts.slice(0, LATEST_RECEIPT_COUNT);
+    const { openCount, wrongPasswordCount } = receiptsQuery;
+    const latestReceipts = receiptsQuery.receipts.slice(0, LATEST_RECEIPT_COUNT);
     return (
         <Section
             title={openCount === 0 ? 'Not opened yet' : `Opened ${formatCount(openCount, 'time')}`}
@@ -68,7 +69,7 @@ export function ReceiptsSummary({ recordId, opens }) {
     );
 }
 
-function UnavailableReceipts({ tier, opens }) {
+function UnavailableReceipts({ tier, receiptsQuery }) {
     const navigation = useNavigation();
     if (tier === 'free') {
         return (
@@ -81,13 +82,13 @@ function UnavailableReceipts({ tier, opens }) {
             />
         );
     }
-    if (opens.error) {
+    if (receiptsQuery.error) {
         return (
             <ListRow
                 icon={faRotateRight}
                 label="Load receipts again"
                 hint="They couldn’t be loaded just now"
-                onPress={() => opens.refresh()}
+                onPress={() => receiptsQuery.refresh()}
             />
         );
     }

@@ -23,7 +23,7 @@ export function RecordContents({ record, onRefresh }) {
     const navigation = useNavigation();
     const { tier } = useSession();
     const check = useRecordCheck(record.id);
-    const opens = useReceipts(record.id, { passwordOk: true });
+    const receiptsQuery = useReceipts(record.id, { passwordOk: true });
     const { result, isChecking } = check;
     const verdict = isChecking ? 'checking' : (result?.verdict ?? 'unverifiable');
     const items = result?.items ?? [];
@@ -72,7 +72,7 @@ export function RecordContents({ record, onRefresh }) {
             {(isChecking || verdict === 'sealed') && (
                 <ExportButtons recordId={record.id} isDisabled={isChecking} onSealBroken={check.recheck} />
             )}
-            <ReceiptsSummary recordId={record.id} opens={opens} />
+            <ReceiptsSummary recordId={record.id} receiptsQuery={receiptsQuery} />
             <Section title={formatCount(result?.sealed ? items.length : record.itemCount, 'item')} />
         </View>
     );
@@ -84,7 +84,7 @@ export function RecordContents({ record, onRefresh }) {
             renderItem={renderItem}
             ListHeaderComponent={header}
             ListEmptyComponent={<UncheckedItems verdict={verdict} itemCount={record.itemCount} />}
-            onRefresh={() => Promise.all([onRefresh(), check.recheck(), tier === 'pro' && opens.refresh()])}
+            onRefresh={() => Promise.all([onRefresh(), check.recheck(), tier === 'pro' && receiptsQuery.refresh()])}
         />
     );
 }

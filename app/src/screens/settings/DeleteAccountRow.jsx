@@ -5,7 +5,7 @@ import { useDialogs } from '../../ui/DialogHost.jsx';
 import { ListRow } from '../../ui/ListRow.jsx';
 import { useAction } from '../../ui/use-action.js';
 
-const CONSEQUENCES = [
+const WARNING_PARAGRAPHS = [
     'All your records and drafts are deleted, and every link stops working at once. This can’t be undone.',
     'This does not cancel a subscription. If you have one, cancel it in your app store, or it will keep renewing.',
 ];
@@ -18,7 +18,7 @@ export function DeleteAccountRow() {
     async function confirmDeletion() {
         const isConfirmed = await showConfirmation({
             title: 'Delete your account?',
-            message: CONSEQUENCES.join('\n\n'),
+            message: WARNING_PARAGRAPHS.join('\n\n'),
             confirmLabel: 'Delete everything',
             isDestructive: true,
         });
