@@ -5,7 +5,7 @@ import { startHeadlessApp } from './headless-app.js';
 /**
  * Starts the app on `phone` as a process that can be killed between any two steps. A step is the start or the end of
  * a call to the disk or the network. After a kill no call starts or returns, so no cleanup code runs.
- * `delayStep` may return a promise that holds up a step.
+ * `delayStep` may return a promise that delays a step.
  */
 export function startKillableApp(phone, { delayStep } = {}) {
     const { device, keyValueStore, network } = phone;
@@ -13,7 +13,7 @@ export function startKillableApp(phone, { delayStep } = {}) {
     const killed = new Promise((resolve) => killController.signal.addEventListener('abort', resolve));
     let remainingStepCount = Infinity;
 
-    async function passStep() {
+    async function advanceStep() {
         await delayStep?.();
         remainingStepCount -= 1;
         if (remainingStepCount < 0) {
@@ -26,8 +26,8 @@ export function startKillableApp(phone, { delayStep } = {}) {
 
     function wrapCall(call) {
         return async (...parameters) => {
-            await passStep();
-            return call(...parameters).finally(passStep);
+            await advanceStep();
+            return call(...parameters).finally(advanceStep);
         };
     }
 

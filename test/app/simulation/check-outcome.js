@@ -34,7 +34,7 @@ export function listViolations(owner, items) {
     }
     return [
         owner.entries.some((entry, index) => entry.isRequired && !indexes.includes(index)) && 'lost item',
-        new Set(indexes).size < indexes.length && 'doubled item',
+        new Set(indexes).size < indexes.length && 'duplicated item',
         owner.isOrderKnown && indexes.some((index, position) => index < indexes[position - 1]) && 'wrong order',
         ...items.map((item, position) => findLabelViolation(owner, owner.entries[indexes[position]], item)),
     ].filter(Boolean);

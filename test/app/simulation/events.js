@@ -36,59 +36,63 @@ function pickItem({ app, owner, random }, isEligible = () => true) {
 }
 
 /** Returns whether the app confirmed the photo. */
-export async function takePhoto(world) {
-    const ticket = await requestTicket(world, 'photo');
+export async function takePhoto(context) {
+    const ticket = await requestTicket(context, 'photo');
     if (!ticket) {
         return false;
     }
-    const { uri, contentHash } = createFile(world, 'photo');
-    const action = world.app.actions.addLivePhoto(world.owner.recordId, { ticket, uri });
-    return addEntries(world, action, [contentHash], { ticket, durationSec: 0 });
+    const { uri, contentHash } = createFile(context, 'photo');
+    const action = context.app.actions.addLivePhoto(context.owner.recordId, { ticket, uri });
+    return addEntries(context, action, [contentHash], { ticket, durationSec: 0 });
 }
 
 /** Returns whether the app confirmed the recording. */
-export async function makeRecording(world, kind, durationSec) {
-    const { actions, completeUnlessKilled } = world.app;
-    const ticket = await requestTicket(world, kind);
+export async function makeRecording(context, kind, durationSec) {
+    const { actions, completeUnlessKilled } = context.app;
+    const ticket = await requestTicket(context, kind);
     if (!ticket) {
         return false;
     }
-    const itemIdPromise = actions.startRecording(world.owner.recordId, { kind, ticket });
+    const itemIdPromise = actions.startRecording(context.owner.recordId, { kind, ticket });
     if (!(await completeUnlessKilled(itemIdPromise.then(() => waitForDelay(durationSec * SECOND_MS))))) {
         return false;
     }
-    const { uri, contentHash } = createFile(world, kind, durationSec);
+    const { uri, contentHash } = createFile(context, kind, durationSec);
     const action = actions.finishRecording(await itemIdPromise, { uri, durationSec });
-    return addEntries(world, action, [contentHash], { ticket, durationSec });
+    return addEntries(context, action, [contentHash], { ticket, durationSec });
 }
 
-function makeRandomRecording(world) {
-    return makeRecording(world, world.random.drawElement(['voice', 'video']), world.random.drawElement([5, 90, 600]));
+function makeRandomRecording(context) {
+    return makeRecording(
+        context,
+        context.random.drawElement(['voice', 'video']),
+        context.random.drawElement([5, 90, 600]),
+    );
 }
 
-function attachFiles(world) {
-    const files = ['photo', world.random.drawElement(['photo', 'video'])].map((kind) => createFile(world, kind));
+function attachFiles(context) {
+    const files = ['photo', context.random.drawElement(['photo', 'video'])].map((kind) => createFile(context, kind));
     const contentHashes = files.map((file) => file.contentHash);
-    return addEntries(world, world.app.actions.attachAssets(world.owner.recordId, files), contentHashes);
+    return addEntries(context, context.app.actions.attachAssets(context.owner.recordId, files), contentHashes);
 }
 
-export function addNote(world) {
+export function addNote(context) {
     const text = randomUUID();
-    return addEntries(world, world.app.actions.addNote(world.owner.recordId, text), [hash('sha256', text)]);
+    return addEntries(context, context.app.actions.addNote(context.owner.recordId, text), [hash('sha256', text)]);
 }
 
-async function editNote(world) {
-    const { item, entry } = pickItem(world, ({ kind }) => kind === 'note');
+async function editNote(context) {
+    const { item, entry } = pickItem(context, ({ kind }) => kind === 'note');
     if (item) {
         const text = randomUUID();
-        const isConfirmed = await world.app.completeUnlessKilled(world.app.actions.editNote(item.id, text));
+        const isConfirmed = await context.app.completeUnlessKilled(context.app.actions.editNote(item.id, text));
         entry.hashes = [hash('sha256', text), ...(isConfirmed ? [] : entry.hashes)];
     }
 }
 
-async function moveItemToTop(world) {
-    const { app, owner } = world;
-    const { item, entry } = pickItem(world);
+async function moveItemToTop(context) {
+    const { app, owner } = context;
+    const { item, entry } = pickItem(context);
     if (item) {
         const isConfirmed = await app.completeUnlessKilled(app.actions.moveItem(item.id, 0));
         owner.isOrderKnown &&= isConfirmed;
@@ -96,11 +100,11 @@ async function moveItemToTop(world) {
     }
 }
 
-async function removeItem(world) {
-    const { item, entry } = pickItem(world);
+async function removeItem(context) {
+    const { item, entry } = pickItem(context);
     if (item) {
         entry.isRequired = false;
-        if (await world.app.completeUnlessKilled(world.app.actions.removeItem(item.id))) {
+        if (await context.app.completeUnlessKilled(context.app.actions.removeItem(item.id))) {
             entry.hashes = [];
         }
     }
@@ -124,22 +128,22 @@ function revokeSessions({ phone }) {
     phone.server.revokeSessions();
 }
 
-function switchAccount(world) {
-    world.owner = world.owners.find((owner) => owner !== world.owner);
+function switchAccount(context) {
+    context.owner = context.owners.find((owner) => owner !== context.owner);
 }
 
 function setWrongDeviceClock({ random }) {
     jest.setSystemTime(Date.now() + random.drawElement([-400 * DAY_MS, -15 * MINUTE_MS, 15 * MINUTE_MS, 400 * DAY_MS]));
 }
 
-function stayIdle({ random }) {
+function waitForRandomDelay({ random }) {
     return waitForDelay(random.drawElement([2 * SECOND_MS, MINUTE_MS, 12 * MINUTE_MS]));
 }
 
 /** An event that is listed more than once is that much more likely. */
 export const EVENTS = [
     ...[takePhoto, takePhoto, takePhoto, makeRandomRecording, makeRandomRecording, attachFiles],
-    ...[addNote, editNote, moveItemToTop, removeItem, stayIdle, stayIdle],
+    ...[addNote, editNote, moveItemToTop, removeItem, waitForRandomDelay, waitForRandomDelay],
     ...[scheduleKill, scheduleKill, killAndEmptyCache],
     ...[toggleConnection, revokeSessions, switchAccount, setWrongDeviceClock],
 ];

@@ -20,7 +20,7 @@ const FAULTS = [
     [0.01, () => ({ status: 200, headers: {}, body: '<h1>Sign in to this Wi-Fi</h1>' })],
 ];
 
-/** Returns an interceptor for the fake network that behaves like one bar of signal. */
+/** Returns an interceptor for the fake network that adds latency, limits the upload speed and injects FAULTS. */
 export function createUnreliableInterceptor(random) {
     function forwardOverWeakSignal(request, forward) {
         if (!isUploadRequest(request)) {

@@ -9,7 +9,7 @@ import { createUnreliableInterceptor } from './unreliable-network.js';
  * Returns one phone on a weak signal, shared by two accounts. Each of `owners` records, independently of the app,
  * what its user did: `entries` are the items that its draft must have, in order.
  */
-export async function createWorld(random) {
+export async function createSimulationContext(random) {
     const phone = await createTestPhone({ tier: 'pro', isSignedIn: false });
     const { database } = phone.server;
     const users = [phone.user, database.createUser({ tier: 'pro', password: 'another password' })];
@@ -20,19 +20,19 @@ export async function createWorld(random) {
         isOrderKnown: true,
         connectedPeriods: [],
     }));
-    const world = {
+    const context = {
         random,
         phone,
         owners,
         owner: owners[0],
         app: null,
-        foreignRequests: [],
+        crossAccountRequests: [],
         shownLabels: [],
         launchCount: 0,
     };
     const ownerIdsByItemId = new Map();
 
-    function noteForeignRequest({ method, url, headers, body }) {
+    function recordCrossAccountRequest({ method, url, headers, body }) {
         const userId = database.userIdsByToken.get(headers.authorization?.replace('Bearer ', ''));
         const ids = [...url.split('/'), body?.id, body?.recordId].filter(Boolean);
         const recordOwner = owners.find((owner) => ids.includes(owner.recordId));
@@ -41,13 +41,13 @@ export async function createWorld(random) {
             ownerIdsByItemId.set(body.id, ownerId);
         }
         if (userId && ownerId && userId !== ownerId) {
-            world.foreignRequests.push(`${method} ${url}`);
+            context.crossAccountRequests.push(`${method} ${url}`);
         }
     }
 
     const interceptRequest = createUnreliableInterceptor(random);
     phone.network.setInterceptor((request, forward) => {
-        noteForeignRequest(request);
+        recordCrossAccountRequest(request);
         return interceptRequest(request, forward);
     });
 
@@ -57,46 +57,46 @@ export async function createWorld(random) {
 
     /** An owner is connected while the app is running, online and signed in to their account. */
     function updateConnectedPeriods() {
-        const { status, user } = world.app.getSession();
+        const { status, user } = context.app.getSession();
         if (connectedPeriod) {
             connectedPeriod.endMs = performance.now();
             connectedPeriod = null;
         }
-        if (!world.app.isKilled() && phone.device.state.isOnline && status === 'signed-in') {
+        if (!context.app.isKilled() && phone.device.state.isOnline && status === 'signed-in') {
             connectedPeriod = { startMs: performance.now(), endMs: Infinity };
             owners.find((owner) => owner.user.id === user.id).connectedPeriods.push(connectedPeriod);
         }
     }
 
     function launchApp() {
-        world.app = startKillableApp(phone, { delayStep });
-        world.launchCount += 1;
-        world.app.sessionStore.subscribe(updateConnectedPeriods);
-        world.app.environmentStore.subscribe(updateConnectedPeriods);
-        world.app.killed.then(updateConnectedPeriods);
+        context.app = startKillableApp(phone, { delayStep });
+        context.launchCount += 1;
+        context.app.sessionStore.subscribe(updateConnectedPeriods);
+        context.app.environmentStore.subscribe(updateConnectedPeriods);
+        context.app.killed.then(updateConnectedPeriods);
     }
 
-    /** Launches the app and signs `world.owner` in, as often as it takes. */
-    world.openApp = async function openApp() {
+    /** Launches the app and signs `context.owner` in, retrying until both succeed. */
+    context.openApp = async function openApp() {
         for (;;) {
-            if (!world.app || world.app.isKilled()) {
+            if (!context.app || context.app.isKilled()) {
                 launchApp();
             }
-            const { authActions, completeUnlessKilled, getSession } = world.app;
+            const { authActions, completeUnlessKilled, getSession } = context.app;
             const { status, user } = getSession();
-            if (status === 'signed-in' && user.id === world.owner.user.id) {
+            if (status === 'signed-in' && user.id === context.owner.user.id) {
                 return;
             }
             if (status === 'signed-in') {
                 await completeUnlessKilled(authActions.signOut());
             } else if (status === 'signed-out') {
                 phone.device.setOnline(true);
-                const { email, password } = world.owner.user;
+                const { email, password } = context.owner.user;
                 await completeUnlessKilled(authActions.signInWithPassword({ email, password }).catch(() => {}));
             }
             await waitForDelay(SECOND_MS);
         }
     };
 
-    return world;
+    return context;
 }
