@@ -29,7 +29,7 @@ export class DownloadsController {
             response.end();
             return;
         }
-        await writeZip(archive, response);
+        await writeZip(archive, response, createDisconnectSignal(response));
     }
 
     @Get('report.pdf')

@@ -1,6 +1,6 @@
 // Each of `files` is `{ path, bytes, open }`, where `open()` resolves to the file's `{ crc32, chunks }`.
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
 
 import { MEGABYTE } from '@waxmark/core';
 import { configure, ZipFS, ZipWriter } from '@zip.js/zip.js/lib/zip-fs-native.js';
@@ -27,22 +27,20 @@ export function computeZipBytes({ files, modifiedAt }) {
 
 /**
  * Writes the ZIP of `files` to the stream `destination`, and ends it. If a file fails, this rejects before the central
- * directory has been written, so the partial output is not a valid ZIP.
+ * directory has been written, so the partial output is not a valid ZIP. `signal` must abort if `destination` closes.
  */
-export async function writeZip({ files, modifiedAt }, destination) {
-    // Writable.toWeb would queue gigabytes for a slow client: on Node 20 it counts its highWaterMark in chunks.
-    const { readable, writable } = new TransformStream();
-    await Promise.all([
-        pipeline(Readable.fromWeb(readable), destination),
-        addFiles(new ZipWriter(writable), { files, modifiedAt }),
-    ]);
-}
-
-async function addFiles(zipWriter, { files, modifiedAt }) {
-    function addFile({ path, bytes }, { crc32, chunks }) {
-        // Without `size`, zip.js would buffer the whole file.
-        const reader = { readable: ReadableStream.from(chunks), size: bytes };
-        return zipWriter.add(path, reader, buildEntryOptions({ bytes, crc32, modifiedAt }));
+export async function writeZip({ files, modifiedAt }, destination, signal) {
+    const zipWriter = new ZipWriter(createWebWritable(destination, signal));
+    async function addFile({ path, bytes }, { crc32, chunks }) {
+        const source = Readable.from(chunks);
+        try {
+            // Without `size`, zip.js would buffer the whole file.
+            const reader = { readable: ReadableStream.from(source), size: bytes };
+            await zipWriter.add(path, reader, buildEntryOptions({ bytes, crc32, modifiedAt }));
+        } finally {
+            // A failed write does not always cancel `reader`, which would leave the stored object open.
+            source.destroy();
+        }
     }
 
     let content = await files[0].open();
@@ -51,6 +49,20 @@ async function addFiles(zipWriter, { files, modifiedAt }) {
         [content] = await Promise.all([files[index + 1]?.open(), addFile(file, content)]);
     }
     await zipWriter.close();
+}
+
+/** Writable.toWeb would queue gigabytes for a slow client: on Node 20 it counts its highWaterMark in chunks. */
+function createWebWritable(destination, signal) {
+    return new WritableStream({
+        async write(chunk) {
+            if (!destination.write(chunk)) {
+                await once(destination, 'drain', { signal });
+            }
+        },
+        close() {
+            destination.end();
+        },
+    });
 }
 
 /**

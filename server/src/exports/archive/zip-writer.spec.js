@@ -6,6 +6,7 @@ import { MEGABYTE } from '@waxmark/core';
 import { waitUntil } from '@waxmark/test/support/wait-until.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { createDisconnectSignal } from '../../http/disconnect-signal.js';
 import { computeZipBytes, writeZip } from './zip-writer.js';
 
 const CHUNK = Buffer.alloc(MEGABYTE);
@@ -30,7 +31,7 @@ function buildArchive(sizesInMegabytes, onClose) {
 /** Writes `archive` to a destination that is never read, and resolves once that has received file content. */
 async function startStalledWrite(archive) {
     const destination = new PassThrough();
-    const completion = Promise.allSettled([writeZip(archive, destination)]);
+    const completion = Promise.allSettled([writeZip(archive, destination, createDisconnectSignal(destination))]);
     onTestFinished(() => destination.destroy());
     await waitUntil(() => destination.readableLength > destination.readableHighWaterMark);
     return { destination, completion };
@@ -72,7 +73,7 @@ describe('writeZip', () => {
 
         destination.destroy();
 
-        expect(await completion).toMatchObject([{ reason: { code: 'ERR_STREAM_PREMATURE_CLOSE' } }]);
+        expect(await completion).toMatchObject([{ reason: { name: 'AbortError' } }]);
         await vi.waitFor(() => expect(onClose).toHaveBeenCalledOnce());
     });
 
