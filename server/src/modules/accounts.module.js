@@ -17,26 +17,24 @@ import { RateLimitsService } from '../services/rate-limits.service.js';
 import { SessionsService } from '../services/sessions.service.js';
 import { TiersService } from '../services/tiers.service.js';
 
-const providers = [
-    AccountDeletionService,
-    BillingService,
-    EmailAuthService,
-    ExpiryJobsService,
-    ExpiryRemindersService,
-    GoogleAuthService,
-    JobRunnerService,
-    MailCodesService,
-    MailerService,
-    RateLimitsService,
-    SessionsService,
-    TiersService,
-];
-
 @Global()
 @Module({
     imports: [ScheduleModule.forRoot()],
     controllers: [AuthController, BillingController, MeController],
-    providers,
-    exports: providers,
+    providers: [
+        AccountDeletionService,
+        BillingService,
+        EmailAuthService,
+        ExpiryJobsService,
+        ExpiryRemindersService,
+        GoogleAuthService,
+        JobRunnerService,
+        MailCodesService,
+        MailerService,
+        RateLimitsService,
+        SessionsService,
+        TiersService,
+    ],
+    exports: [BillingService, JobRunnerService, RateLimitsService, SessionsService],
 })
 export class AccountsModule {}

@@ -12,17 +12,18 @@ import { MediaAccessService } from '../services/media-access.service.js';
 import { ReceiptsService } from '../services/receipts.service.js';
 import { RecordCheckService } from '../services/record-check.service.js';
 
-const controllers = [OpenController, MediaController, ReceiptsController, KeysController];
-const providers = [
-    AccessTokensService,
-    ObjectHasherService,
-    RecordCheckService,
-    MediaAccessService,
-    ReceiptsService,
-    LinkPasswordsService,
-    LinkOpenService,
-];
-
 @Global()
-@Module({ controllers, providers, exports: providers })
+@Module({
+    controllers: [OpenController, MediaController, ReceiptsController, KeysController],
+    providers: [
+        AccessTokensService,
+        ObjectHasherService,
+        RecordCheckService,
+        MediaAccessService,
+        ReceiptsService,
+        LinkPasswordsService,
+        LinkOpenService,
+    ],
+    exports: [MediaAccessService, ObjectHasherService, RecordCheckService],
+})
 export class LinksModule {}

@@ -12,20 +12,18 @@ import { RecordsService } from '../services/records.service.js';
 import { TicketsService } from '../services/tickets.service.js';
 import { VerifiedObjectsService } from '../services/verified-objects.service.js';
 
-const providers = [
-    ItemFilesService,
-    ItemsService,
-    PublishingService,
-    RecordListService,
-    RecordsService,
-    TicketsService,
-    VerifiedObjectsService,
-];
-
 @Global()
 @Module({
     controllers: [ItemFilesController, ItemsController, RecordsController, TicketsController],
-    providers,
-    exports: providers,
+    providers: [
+        ItemFilesService,
+        ItemsService,
+        PublishingService,
+        RecordListService,
+        RecordsService,
+        TicketsService,
+        VerifiedObjectsService,
+    ],
+    exports: [VerifiedObjectsService],
 })
 export class RecordsModule {}

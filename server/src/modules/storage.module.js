@@ -14,20 +14,22 @@ import { IngestionService } from '../uploads/ingestion.service.js';
 import { UploadLocksService } from '../uploads/upload-locks.service.js';
 import { UploadsService } from '../uploads/uploads.service.js';
 
-const providers = [
-    { provide: STORE, inject: [SETTINGS], useFactory: (settings) => createStore(settings.store) },
-    StoreHealthService,
-    StoreAuditService,
-    UploadLocksService,
-    UploadsService,
-    IngestionService,
-    MediaInspectorService,
-    DeletionService,
-    PurgeService,
-];
-
 @Global()
-@Module({ controllers: [HealthController, UploadsController], providers, exports: providers })
+@Module({
+    controllers: [HealthController, UploadsController],
+    providers: [
+        { provide: STORE, inject: [SETTINGS], useFactory: (settings) => createStore(settings.store) },
+        StoreHealthService,
+        StoreAuditService,
+        UploadLocksService,
+        UploadsService,
+        IngestionService,
+        MediaInspectorService,
+        DeletionService,
+        PurgeService,
+    ],
+    exports: [STORE, DeletionService, StoreHealthService],
+})
 @Dependencies(STORE)
 export class StorageModule {
     constructor(store) {
