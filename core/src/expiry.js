@@ -1,7 +1,10 @@
 import { LIMITS } from './limits.js';
-import { DAY_MS } from './units.js';
+import { DAY_MS, HOUR_MS } from './units.js';
 
 export const EXPIRY_REMINDER_MS = 7 * DAY_MS;
+
+/** How long the media and download URLs in an open's reply are valid. */
+export const MEDIA_URL_LIFETIME_MS = HOUR_MS;
 
 /**
  * Returns the Date at which a link expires, or null if it is permanent. `startsAt` is the time of publishing, of an

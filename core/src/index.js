@@ -14,5 +14,6 @@ export * from './seal/slug.js';
 export * from './seal/verdict.js';
 export * from './search.js';
 export * from './units.js';
+export * from './wording/account-wording.js';
 export * from './wording/item-wording.js';
 export * from './wording/seal-wording.js';

@@ -32,6 +32,8 @@ export const TEXT_LIMITS = {
 
 export const MAX_PHOTO_PIXELS = 250_000_000;
 
+export const VIDEO_NEEDS_PRO_MESSAGE = 'Video needs Pro.';
+
 /** Encoders flush after the stop signal, so a recording stopped at the limit can be slightly longer. */
 const DURATION_TOLERANCE_SEC = 2;
 
@@ -48,7 +50,7 @@ export function getMaxDurationSec(kind, tier) {
 export function findItemViolation({ kind, bytes, durationSec }, tier) {
     const limits = LIMITS[tier];
     if (kind === 'video' && limits.maxVideoSec === 0) {
-        return { code: 'pro-required', message: 'Video needs Pro.' };
+        return { code: 'pro-required', message: VIDEO_NEEDS_PRO_MESSAGE };
     }
     if (bytes > limits.maxBytesPerItem) {
         return { code: 'too-large', message: describeSizeLimit(tier) };

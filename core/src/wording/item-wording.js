@@ -1,5 +1,5 @@
 // Text for an item's `downgradeReason` and `failureReason` codes.
-import { describeDurationLimit, describeSizeLimit, MAX_PHOTO_PIXELS } from '../limits.js';
+import { describeDurationLimit, describeSizeLimit, MAX_PHOTO_PIXELS, VIDEO_NEEDS_PRO_MESSAGE } from '../limits.js';
 
 const LATE_REASONS = ['ticket-expired', 'hash-late'];
 
@@ -11,7 +11,7 @@ const FAILURE_MESSAGES = {
     'wrong-kind': 'The file is not the kind of item that it was added as.',
     'damaged-file': 'The file is damaged and can’t be opened.',
     'too-many-pixels': `This photo is over the limit of ${MAX_PHOTO_PIXELS / 1_000_000} megapixels.`,
-    'pro-required': 'Video needs Pro.',
+    'pro-required': VIDEO_NEEDS_PRO_MESSAGE,
     'storage-damaged': 'The server’s copy is damaged. Retry sends it again from this phone.',
 };
 

@@ -3,6 +3,8 @@ import { formatCount } from '../format.js';
 
 export const DISCLAIMER = 'This record is tamper-evident. It is not a legal certification and guarantees no outcome.';
 
+export const BRANDING_TEXT = 'Sealed with Waxmark';
+
 export const ORIGIN_LABELS = { live: 'CAPTURED LIVE', attached: 'Attached' };
 
 export const KIND_NAMES = { photo: 'Photo', video: 'Video', voice: 'Voice note', note: 'Note' };
@@ -50,4 +52,9 @@ export function describeProblem({ code, position }) {
 export function describeItemCounts(items) {
     const liveCount = items.filter((item) => item.origin === 'live').length;
     return `${formatCount(items.length, 'item')} · ${liveCount} captured live · ${items.length - liveCount} attached`;
+}
+
+/** Returns the text that an attached item of `kind` shows instead of a time, without a full stop. */
+export function describeAttachedTime(kind) {
+    return `No claim about when it was ${kind === 'note' ? 'written' : 'made'}`;
 }

@@ -1,5 +1,7 @@
 import { HttpException } from '@nestjs/common';
 
+export const DEFAULT_RETRY_AFTER_SEC = 5;
+
 /**
  * A refusal, sent as `{ code, message, ...details }`. `message` is a sentence for the user, and `retryAfterSec` sets
  * the Retry-After header. `cause` is logged for a 5xx status.
@@ -22,6 +24,9 @@ export class NotFoundError extends ApiError {
 /** A temporary failure of a dependency, or overload. The client can repeat the request. */
 export class ServiceUnavailableError extends ApiError {
     constructor(code, cause) {
-        super(503, code, 'The service is not available just now. Try again in a moment.', { retryAfterSec: 5, cause });
+        super(503, code, 'The service is not available just now. Try again in a moment.', {
+            retryAfterSec: DEFAULT_RETRY_AFTER_SEC,
+            cause,
+        });
     }
 }

@@ -11,12 +11,13 @@ import { JobRunnerService } from './job-runner.service.js';
 const RETENTION_MS_BY_TABLE = {
     // So that a late claim is downgraded as `ticket-expired`, not as `ticket-unknown`.
     capture_tickets: DAY_MS,
+    link_password_failures: 0,
     mail_codes: 0,
     rate_limits: 0,
     sessions: 0,
 };
 
-/** Registers the jobs for everything that expires: Pro, links, tickets, codes, rate limits and sessions. */
+/** Registers the jobs for everything that expires: Pro, links, tickets, lock-outs, codes, rate limits and sessions. */
 @Injectable()
 @Dependencies(JobRunnerService, BillingService, ExpiryRemindersService, DataSource, CLOCK)
 export class ExpiryJobsService {

@@ -1,6 +1,7 @@
 // Refuses what a client declares before any of its bytes are sent.
 import { describeFailure, findItemViolation, formatBytes, LIMITS } from '@waxmark/core';
 
+import { acquireTransactionLock } from '../database/transaction-lock.js';
 import { ApiError } from '../http/api-error.js';
 
 const STATUS_BY_VIOLATION_CODE = { 'pro-required': 403, 'too-large': 413, 'too-long': 409, 'too-many-items': 409 };
@@ -20,7 +21,7 @@ export async function assertFileAllowed(manager, user, { kind, bytes }) {
     assertNoViolation(findItemViolation({ kind, bytes }, user.tier));
 
     // Parallel additions to different drafts would otherwise each see the total without the others.
-    await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`unpublished-bytes:${user.id}`]);
+    await acquireTransactionLock(manager, `unpublished-bytes:${user.id}`);
     const [{ unpublishedBytes }] = await manager.query(
         `SELECT coalesce(sum(items.bytes), 0)::bigint AS "unpublishedBytes"
          FROM records JOIN items ON items."recordId" = records.id

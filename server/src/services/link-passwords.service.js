@@ -7,9 +7,9 @@ import { DataSource } from 'typeorm';
 
 import { KeyringService } from '../cryptography/keyring.service.js';
 import { verifyPassword } from '../cryptography/passwords.js';
+import { acquireTransactionLock } from '../database/transaction-lock.js';
 import { ApiError } from '../http/api-error.js';
 import { CLOCK, LOGGER } from '../injection-tokens.js';
-import { JobRunnerService } from '../jobs/job-runner.service.js';
 import { KeyedSemaphore } from '../keyed-semaphore.js';
 import { ReceiptsService } from './receipts.service.js';
 
@@ -22,25 +22,18 @@ const FAILURE_LIFETIME_MS = 15 * MINUTE_MS;
 const MAX_CONCURRENT_VERIFICATIONS = 2;
 
 @Injectable()
-@Dependencies(DataSource, KeyringService, ReceiptsService, JobRunnerService, CLOCK, LOGGER)
+@Dependencies(DataSource, KeyringService, ReceiptsService, CLOCK, LOGGER)
 export class LinkPasswordsService {
     #secret;
     #networkSemaphore = new KeyedSemaphore(1);
     #verificationSemaphore = new Semaphore(MAX_CONCURRENT_VERIFICATIONS);
 
-    constructor(dataSource, keyring, receipts, jobRunner, clock, logger) {
+    constructor(dataSource, keyring, receipts, clock, logger) {
         this.dataSource = dataSource;
         this.keyring = keyring;
         this.receipts = receipts;
-        this.jobRunner = jobRunner;
         this.clock = clock;
         this.logger = logger;
-    }
-
-    onModuleInit() {
-        this.jobRunner.registerJob('sweep-link-password-failures', () =>
-            this.dataSource.query('DELETE FROM link_password_failures WHERE "expiresAt" <= $1', [this.clock.now()]),
-        );
     }
 
     onApplicationBootstrap() {
@@ -73,7 +66,7 @@ export class LinkPasswordsService {
     /** Returns null for the right password, and the updated `{ failureCount, expiresAt }` for a wrong one. */
     async #verifyAttempt(manager, record, networkHash, password) {
         // Serializes one network's attempts across servers.
-        await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [networkHash]);
+        await acquireTransactionLock(manager, networkHash);
         const earlierFailures = await this.#loadFailures(manager, record.id, networkHash);
         this.#assertNotLocked(earlierFailures);
         if (await this.#matchesPassword(record, password)) {

@@ -5,7 +5,7 @@ import { DataSource } from 'typeorm';
 
 import { KeyringService } from '../cryptography/keyring.service.js';
 import { MailCode } from '../database/schemas/mail-code.schema.js';
-import { ApiError } from '../http/api-error.js';
+import { ApiError, DEFAULT_RETRY_AFTER_SEC } from '../http/api-error.js';
 import { CLOCK } from '../injection-tokens.js';
 import { MailerService } from '../mail/mailer.service.js';
 import { MAIL_CODE_LIFETIME_MS, MAX_MAIL_CODE_ATTEMPTS, RATE_LIMITS } from './auth-limits.js';
@@ -45,7 +45,7 @@ export class MailCodesService {
                 503,
                 'mail-unavailable',
                 'The e-mail could not be sent. Check the address, and try again in a moment.',
-                { retryAfterSec: 5, cause: error },
+                { retryAfterSec: DEFAULT_RETRY_AFTER_SEC, cause: error },
             );
         }
 

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { HOUR_MS } from '@waxmark/core';
+import { MEDIA_URL_LIFETIME_MS } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
 import { AccessTokensService } from '../cryptography/access-tokens.service.js';
@@ -9,8 +9,6 @@ import { assertLinkAvailable, LinkUnavailableError, loadLinkState } from '../lin
 import { ObjectChangedError, ObjectMissingError } from '../storage/store-errors.js';
 import { STORE } from '../storage/store.token.js';
 import { StoreHealthService } from './store-health.service.js';
-
-const ADDRESS_LIFETIME_MS = HOUR_MS;
 
 /** Issues and resolves the media and download URLs in an open's reply. `access` is `{ recordId, isOwner }`. */
 @Injectable()
@@ -26,11 +24,11 @@ export class MediaAccessService {
 
     /** `media` is `{ key, version, bytes, position, mimeType }`: an object as it was hashed, and its sealed type. */
     createMediaUrl(access, media) {
-        return `/media/${this.accessTokens.issueToken('media', { ...access, ...media }, ADDRESS_LIFETIME_MS)}`;
+        return `/media/${this.accessTokens.issueToken('media', { ...access, ...media }, MEDIA_URL_LIFETIME_MS)}`;
     }
 
     createDownloadUrls(access) {
-        const token = this.accessTokens.issueToken('download', access, ADDRESS_LIFETIME_MS);
+        const token = this.accessTokens.issueToken('download', access, MEDIA_URL_LIFETIME_MS);
         return { zip: `/downloads/${token}/evidence.zip`, pdf: `/downloads/${token}/report.pdf` };
     }
 

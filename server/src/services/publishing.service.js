@@ -11,6 +11,7 @@ import { Item } from '../database/schemas/item.schema.js';
 import { Record } from '../database/schemas/record.schema.js';
 import { User } from '../database/schemas/user.schema.js';
 import { ObjectHasherService } from '../hashing/object-hasher.service.js';
+import { listStoredObjects } from '../hashing/stored-objects.js';
 import { ApiError, ServiceUnavailableError } from '../http/api-error.js';
 import { CLOCK } from '../injection-tokens.js';
 import { assertPublishable, assertRepeatedPublish, DraftChangedError } from './publish-rules.js';
@@ -116,13 +117,6 @@ export class PublishingService {
         await manager.update(Record, draft.id, columns);
         return { ...draft, ...columns };
     }
-}
-
-function listStoredObjects(item) {
-    return [
-        { itemId: item.id, key: item.storageKey, bytes: item.bytes, expectedHash: item.contentHash },
-        { itemId: item.id, key: item.previewKey, bytes: 0, expectedHash: item.previewHash },
-    ].filter((object) => object.key !== null);
 }
 
 function describePreview(item) {

@@ -8,6 +8,7 @@ import { KeyringService } from '../cryptography/keyring.service.js';
 import { verifySignature } from '../cryptography/signing-key.js';
 import { ObjectHasherService } from '../hashing/object-hasher.service.js';
 import { SharedPasses } from '../hashing/shared-passes.js';
+import { listStoredObjects } from '../hashing/stored-objects.js';
 import { CLOCK } from '../injection-tokens.js';
 import { loadLinkState } from '../links/link-state.js';
 import { loadRecordSnapshot } from '../links/record-snapshot.js';
@@ -72,14 +73,6 @@ export class RecordCheckService {
             hashedPreview: getResult(item.previewKey),
         }));
     }
-}
-
-/** A preview's size is not recorded, and is negligible for scheduling and progress. */
-function listStoredObjects(item) {
-    return [
-        { itemId: item.id, key: item.storageKey, bytes: item.bytes ?? 0 },
-        { itemId: item.id, key: item.previewKey, bytes: 0 },
-    ].filter(({ key }) => key !== null);
 }
 
 function hashNote(text) {

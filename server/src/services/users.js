@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { User } from '../database/schemas/user.schema.js';
+import { acquireTransactionLock } from '../database/transaction-lock.js';
 import { SignInError } from './sign-in-error.js';
 
 /** Inserts a Free user and returns its row. `authUid` is given for a Google account. */
@@ -29,5 +30,5 @@ export async function lockUser(manager, id) {
 
 /** Serializes sign-ins, resets and deletions for `email`. A row lock cannot, because the row may not exist yet. */
 export async function lockEmail(manager, email) {
-    await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`email:${email}`]);
+    await acquireTransactionLock(manager, `email:${email}`);
 }

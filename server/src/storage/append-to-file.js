@@ -2,10 +2,12 @@ import { constants, createWriteStream } from 'node:fs';
 import { truncate } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
+import { MEGABYTE } from '@waxmark/core';
+
 import { ignoreErrorCode, syncPath } from './file-system.js';
 
-const WRITE_OPTIONS = { flags: constants.O_WRONLY | constants.O_CREAT, highWaterMark: 1024 * 1024, flush: true };
-const SYNC_INTERVAL_BYTES = 8 * 1024 * 1024;
+const WRITE_OPTIONS = { flags: constants.O_WRONLY | constants.O_CREAT, highWaterMark: MEGABYTE, flush: true };
+const SYNC_INTERVAL_BYTES = 8 * MEGABYTE;
 
 /** Writes `source` at `offset`, flushes it, and returns the new length. On failure the file ends at `offset` again. */
 export async function appendToFile(filePath, offset, source) {

@@ -1,13 +1,12 @@
-import { faEye, faEyeSlash, faHourglassHalf, faLock } from '@fortawesome/free-solid-svg-icons';
-import { formatDuration, SECOND_MS } from '@waxmark/core';
-import { useEffect, useLayoutEffect, useRef, useState } from 'preact/hooks';
+import { faEye, faEyeSlash, faLock } from '@fortawesome/free-solid-svg-icons';
+import { useLayoutEffect, useRef, useState } from 'preact/hooks';
 
 import { ErrorText } from '../ui/ErrorText.jsx';
-import { Spinner } from '../ui/Icon.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { Message } from '../ui/Message.jsx';
+import { Spinner } from '../ui/Spinner.jsx';
 import { useTask } from '../ui/use-task.js';
-import { describeWrongPassword, LOCKED_TITLE } from './link-wording.js';
+import { describeWrongPassword } from './link-wording.js';
 
 // What a messenger or a keyboard adds to a password, and a masked field hides.
 const PASSWORD_HINTS = [
@@ -71,29 +70,6 @@ export function PasswordPrompt({ session, attemptsLeft }) {
                     Open record
                 </button>
             </form>
-        </Message>
-    );
-}
-
-export function LockNotice({ session, lockedUntil }) {
-    const [now, setNow] = useState(Date.now);
-    useEffect(() => {
-        const intervalId = setInterval(
-            () => (Date.now() < lockedUntil ? setNow(Date.now()) : session.clearLock()),
-            SECOND_MS,
-        );
-        return () => clearInterval(intervalId);
-    }, [session, lockedUntil]);
-
-    return (
-        <Message
-            icon={faHourglassHalf}
-            title={LOCKED_TITLE}
-            text="This record is locked on your network for a while. Check the password with the person who sent you the link."
-        >
-            <p className="card countdown">
-                Try again in <strong role="timer">{formatDuration((lockedUntil - now) / SECOND_MS)}</strong>
-            </p>
         </Message>
     );
 }

@@ -1,5 +1,5 @@
 import { faLinkSlash, faRotateRight } from '@fortawesome/free-solid-svg-icons';
-import { describeProblem } from '@waxmark/core';
+import { BRANDING_TEXT, describeProblem } from '@waxmark/core';
 import { useLayoutEffect } from 'preact/hooks';
 
 import { RecordSkeleton } from '../record/RecordSkeleton.jsx';
@@ -14,7 +14,8 @@ import { Message } from '../ui/Message.jsx';
 import { Page } from '../ui/Page.jsx';
 import { describeRequestError, UNAVAILABLE_TITLE } from './link-wording.js';
 import { LinkRecord } from './LinkRecord.jsx';
-import { LockNotice, PasswordPrompt } from './PasswordPrompt.jsx';
+import { LockNotice } from './LockNotice.jsx';
+import { PasswordPrompt } from './PasswordPrompt.jsx';
 
 /** The page at a record's link. `session` is a LinkSession. */
 export function ViewerPage({ session }) {
@@ -36,7 +37,7 @@ export function ViewerPage({ session }) {
     const footer = hasBranding && (
         <a className="brand-link" href="/">
             <Mark />
-            Sealed with Waxmark
+            {BRANDING_TEXT}
         </a>
     );
     return (

@@ -1,4 +1,4 @@
-import { checkOpenReply, createHasher, HOUR_MS, SECOND_MS } from '@waxmark/core';
+import { checkOpenReply, createHasher, MEDIA_URL_LIFETIME_MS, SECOND_MS } from '@waxmark/core';
 
 import { RecordSession } from '../record/record-session.js';
 import { downloadFile, fetchTrustedKeys, FileRefusedError, probeFile, requestOpen } from './link-api.js';
@@ -65,7 +65,7 @@ export class LinkSession extends RecordSession {
 
     /** Returns whether the verdict on screen is as old as the lifetime of its media URLs. */
     isStale() {
-        return this.state.phase === 'checked' && Date.now() - this.#openedAt >= HOUR_MS;
+        return this.state.phase === 'checked' && Date.now() - this.#openedAt >= MEDIA_URL_LIFETIME_MS;
     }
 
     readFile(position, variant, onChunk, signal) {

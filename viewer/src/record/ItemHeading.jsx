@@ -1,5 +1,5 @@
 import { faCircleDot, faPaperclip } from '@fortawesome/free-solid-svg-icons';
-import { formatUtcDateTime, ORIGIN_LABELS } from '@waxmark/core';
+import { describeAttachedTime, formatUtcDateTime, ORIGIN_LABELS } from '@waxmark/core';
 
 import { Icon } from '../ui/Icon.jsx';
 import { formatLocalTime } from './local-time.js';
@@ -20,7 +20,7 @@ export function ItemHeading({ item }) {
                     <span>{formatLocalTime(item.serverCapturedAt)}</span>
                 </p>
             ) : (
-                <p className="item-time">No claim about when it was {item.kind === 'note' ? 'written' : 'made'}.</p>
+                <p className="item-time">{describeAttachedTime(item.kind)}.</p>
             )}
         </div>
     );

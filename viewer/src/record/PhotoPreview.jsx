@@ -1,7 +1,8 @@
 import { faUpRightAndDownLeftFromCenter } from '@fortawesome/free-solid-svg-icons';
 import { useEffect } from 'preact/hooks';
 
-import { Icon, Spinner } from '../ui/Icon.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Spinner } from '../ui/Spinner.jsx';
 import { useNearViewport } from '../ui/use-near-viewport.js';
 import { useTask } from '../ui/use-task.js';
 import { LoadFailure } from './MediaNotices.jsx';

@@ -60,7 +60,7 @@ export function PhotoViewer({ session, photos, photo, onSelect }) {
 
     return (
         <Modal label={name} className="photo-viewer" onClose={() => onSelect(null)} onKeyDown={handleKeyDown}>
-            <div className="photo-viewer-heading">
+            <div className="full-screen-heading">
                 <div aria-live="polite" aria-atomic="true">
                     <ItemHeading item={photo} />
                 </div>

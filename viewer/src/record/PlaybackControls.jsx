@@ -1,7 +1,8 @@
 import { faPause, faPlay } from '@fortawesome/free-solid-svg-icons';
 import { formatDuration, KIND_NAMES } from '@waxmark/core';
 
-import { Icon, Spinner } from '../ui/Icon.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Spinner } from '../ui/Spinner.jsx';
 
 /**
  * Play, seek and the time for `playback`, which usePlayback returns. The slider spans the sealed duration, because a

@@ -1,7 +1,8 @@
 import { faPrint } from '@fortawesome/free-solid-svg-icons';
 
 import { ErrorText } from '../ui/ErrorText.jsx';
-import { Icon, Spinner } from '../ui/Icon.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Spinner } from '../ui/Spinner.jsx';
 import { useTask } from '../ui/use-task.js';
 
 /** Loads every preview, and then prints. */

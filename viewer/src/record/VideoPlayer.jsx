@@ -30,7 +30,7 @@ export function VideoPlayer({ session, item }) {
         <>
             <div {...dialogProps} className="video-player screen-only">
                 {isFullScreen && (
-                    <div className="photo-viewer-heading">
+                    <div className="full-screen-heading">
                         <ItemHeading item={item} />
                         <IconButton icon={faXmark} label="Close" onClick={exitFullScreen} />
                     </div>

@@ -70,7 +70,7 @@
     background: var(--card);
 }
 
-.photo-viewer-heading {
+.full-screen-heading {
     display: grid;
     grid-template-columns: 1fr auto;
     align-items: center;

@@ -1,6 +1,6 @@
 import { formatCount } from '@waxmark/core';
 
-import { Spinner } from './Icon.jsx';
+import { Spinner } from './Spinner.jsx';
 
 /** `variant` is `checking`, `sealed` or `tampered`. */
 export function Banner({ variant, symbol, title, children }) {

@@ -1,5 +1,6 @@
 import { ErrorText } from './ErrorText.jsx';
-import { Icon, Spinner } from './Icon.jsx';
+import { Icon } from './Icon.jsx';
+import { Spinner } from './Spinner.jsx';
 import { useTask } from './use-task.js';
 
 /**

@@ -7,7 +7,3 @@ export function Icon({ icon }) {
         </svg>
     );
 }
-
-export function Spinner() {
-    return <span className="spinner" aria-hidden="true" />;
-}
