@@ -3,6 +3,9 @@ import { hash } from 'node:crypto';
 import { createPhoto } from './photos.js';
 import { waitUntil } from './wait-until.js';
 
+export const TUS_HEADERS = { 'Tus-Resumable': '1.0.0', 'Content-Type': 'application/offset+octet-stream' };
+
+const DEFAULT_NOTE_TEXT = 'Keys left with the agent.';
 const DEFAULT_MIME_TYPES = { photo: 'image/jpeg', video: 'video/mp4', voice: 'audio/mp4' };
 
 /** Returns the fields with which a client declares the file `content` of an item of `kind`. */
@@ -58,17 +61,13 @@ export class ApiClient {
         return this.requestOk('POST', '/tickets', { kind });
     }
 
-    addNote(recordId, text = 'Keys left with the agent.') {
+    addNote(recordId, text = DEFAULT_NOTE_TEXT) {
         return this.requestOk('POST', '/items', { recordId, kind: 'note', text });
     }
 
     /** Sends one tus PATCH and returns the raw Response. */
     sendChunk(item, chunk, offset = 0) {
-        const headers = {
-            'Tus-Resumable': '1.0.0',
-            'Upload-Offset': String(offset),
-            'Content-Type': 'application/offset+octet-stream',
-        };
+        const headers = { ...TUS_HEADERS, 'Upload-Offset': String(offset) };
         return this.fetch(item.uploadUrl, { method: 'PATCH', headers, body: chunk, duplex: 'half' });
     }
 
@@ -99,11 +98,7 @@ export class ApiClient {
      * Publishes a new record and returns it with `items`, `slug` and `url`. Each entry of `items` is `{ text }` for a
      * note, or the options of addFile. The default is a live photo, an attached photo and a note.
      */
-    async publishRecord({
-        title,
-        items = [{ isLive: true }, {}, { text: 'Keys left with the agent.' }],
-        ...options
-    } = {}) {
+    async publishRecord({ title, items = [{ isLive: true }, {}, { text: DEFAULT_NOTE_TEXT }], ...options } = {}) {
         const { id } = await this.createDraft(title);
         for (const item of items) {
             await (item.text === undefined ? this.addFile(id, item) : this.addNote(id, item.text));

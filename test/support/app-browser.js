@@ -4,9 +4,8 @@ import { STORAGE_KEYS } from '@waxmark/dev/browser/storage-keys.js';
 import express from 'express';
 
 import { exportAppTemporarily } from '../setup/export-app.js';
-import { launchChromium } from './chromium.js';
+import { launchChromium, PHONE_VIEWPORT } from './chromium.js';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 60_000;
 
 /** Serves the app's web build and launches Chromium. Without `exportDirectory` it exports the build first. */

@@ -1,6 +1,8 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
 
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Launches the Chromium named by CHROMIUM_PATH or found on PATH, with a synthetic camera and microphone. */

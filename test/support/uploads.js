@@ -1,11 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import http from 'node:http';
 
-import { describeFile } from './api-client.js';
+import { describeFile, TUS_HEADERS } from './api-client.js';
 import { readMediaFixture } from './media-fixtures.js';
 import { waitUntil } from './wait-until.js';
-
-export const TUS_HEADERS = { 'Tus-Resumable': '1.0.0', 'Content-Type': 'application/offset+octet-stream' };
 
 /** Returns a valid MP4 video of `totalBytes`, padded with a `free` box of random bytes. */
 export function createPaddedVideo(totalBytes) {

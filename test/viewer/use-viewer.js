@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
-import { launchChromium } from '../support/chromium.js';
+import { launchChromium, PHONE_VIEWPORT } from '../support/chromium.js';
 import { useTestServer } from '../support/use-test-server.js';
 import { OPEN_URL_PATTERN } from './viewer-steps.js';
 
@@ -20,7 +20,7 @@ export function useViewer() {
 
     /** Opens `url`, if given, in a new phone-sized window. An uncaught error in the page fails the test. */
     async function openPage(url, contextOptions) {
-        const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...contextOptions });
+        const page = await browser.newPage({ viewport: PHONE_VIEWPORT, ...contextOptions });
         const pageErrors = [];
         page.setDefaultTimeout(60_000);
         page.on('pageerror', (error) => pageErrors.push(error));

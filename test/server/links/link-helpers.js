@@ -3,9 +3,9 @@ import { readFile, stat, utimes, writeFile } from 'node:fs/promises';
 import { ObjectHasherService } from '@waxmark/server/src/hashing/object-hasher.service.js';
 import { onTestFinished, vi } from 'vitest';
 
-export const FIREFOX_HEADERS = {
-    'User-Agent': 'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0',
-};
+import { USER_AGENTS } from '../../support/user-agents.js';
+
+export const FIREFOX_HEADERS = { 'User-Agent': USER_AGENTS.firefox };
 
 /** Inverts one bit of `file` in place, and keeps its size and modification time. A second call undoes it. */
 export async function flipBit(file) {

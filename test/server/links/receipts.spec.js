@@ -1,11 +1,8 @@
 import { beforeAll, expect, it } from 'vitest';
 
 import { useTestServer } from '../../support/use-test-server.js';
+import { USER_AGENTS } from '../../support/user-agents.js';
 import { FIREFOX_HEADERS, openRecord } from './link-helpers.js';
-
-const SAFARI_USER_AGENT =
-    'Mozilla/5.0 (iPhone; CPU iPhone OS 17_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) ' +
-    'Version/17.5 Mobile/15E148 Safari/604.1';
 
 const server = useTestServer({ environment: { TRUSTED_PROXIES: '127.0.0.1' } });
 let owner;
@@ -26,7 +23,7 @@ it('two browsers leave two receipts, newest first', async () => {
     const record = await publishNote();
     await openRecord(server, record, {}, FIREFOX_HEADERS);
     await server.advanceClock(3600);
-    await openRecord(server, record, {}, { 'User-Agent': SAFARI_USER_AGENT });
+    await openRecord(server, record, {}, { 'User-Agent': USER_AGENTS.safari });
 
     const { receipts, ...summary } = await listReceipts(record);
 

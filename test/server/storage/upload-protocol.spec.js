@@ -4,6 +4,7 @@ import { MEGABYTE } from '@waxmark/core';
 import { Upload } from 'tus-js-client';
 import { beforeEach, expect, it } from 'vitest';
 
+import { TUS_HEADERS } from '../../support/api-client.js';
 import { describeEachStore } from '../../support/test-stores.js';
 import {
     createPaddedVideo,
@@ -13,7 +14,6 @@ import {
     resumeUpload,
     sendHead,
     startSlowUpload,
-    TUS_HEADERS,
 } from '../../support/uploads.js';
 import { useStoreServer } from './use-store-server.js';
 
