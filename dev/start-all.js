@@ -1,5 +1,5 @@
 // The entry point of `npm run dev`: the server with its stand-ins and sample data, and the app in a browser.
-import { loadEnvironment, runEntryPoint, StartupError, waitForStopSignal } from '@waxmark/server';
+import { loadEnvironment, OperatorError, runEntryPoint, waitForStopSignal } from '@waxmark/server';
 import { StoreHealthService } from '@waxmark/server/src/services/store-health.service.js';
 import { buildViewer } from '@waxmark/viewer/build';
 
@@ -42,13 +42,13 @@ Waxmark is running. Press Ctrl-C to stop it.
     await expo.close();
     await close();
     if (hasExpoFailed) {
-        throw new StartupError('Expo’s web server failed, so the server was stopped too.');
+        throw new OperatorError('Expo’s web server failed, so the server was stopped too.');
     }
 });
 
 async function assertStoreMatchesDatabase(app) {
     if (!(await app.get(StoreHealthService).isHealthy())) {
-        throw new StartupError(
+        throw new OperatorError(
             'The store (dev/data/media by default) is not the one that this database was created with. ' +
                 'Restore it, or set DATABASE_URL to a new database name to start afresh.',
         );

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import net from 'node:net';
 import path from 'node:path';
 
-import { PortInUseError, StartupError } from '@waxmark/server';
+import { OperatorError, PortInUseError } from '@waxmark/server';
 import { waitUntil } from '@waxmark/test/support/wait-until.js';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -35,7 +35,7 @@ export async function startExpoWebServer({ port, apiUrl }) {
         () => {
             const exitStatus = child.exitCode ?? child.signalCode;
             if (exitStatus !== null) {
-                throw new StartupError(`Expo's web server exited with ${exitStatus} before it was ready.`);
+                throw new OperatorError(`Expo's web server exited with ${exitStatus} before it was ready.`);
             }
             return fetch(`${url}/status`, { method: 'HEAD' }).catch(() => null);
         },

@@ -5,7 +5,7 @@ import { parseDayCount, parseEmail, parseRecordReference } from './admin/argumen
 import { checkInstallation } from './admin/check-installation.js';
 import { createSigningKey, grantPro, revokePro, takeDownLink } from './admin/commands.js';
 import { runWithServices } from './admin/run-with-services.js';
-import { runEntryPoint } from './startup-error.js';
+import { runEntryPoint } from './operator-error.js';
 
 const program = new Command('npm run admin --').description('Operator commands. They read the server’s settings.');
 

@@ -10,7 +10,7 @@ import { createRequestTimeout } from './http/request-timeout.js';
 import { createSecurityHeaders } from './http/security-headers.js';
 import { createValidationPipe } from './http/validation.js';
 import { createLogger, createRequestLogger } from './logging.js';
-import { PortInUseError } from './startup-error.js';
+import { PortInUseError } from './operator-error.js';
 
 // A 10,000-character note can take 12 bytes per character as JSON escapes.
 const MAX_JSON_BODY_SIZE = '256kb';

@@ -2,6 +2,6 @@
 export { createServer, startListening } from './create-server.js';
 export { createKeyFile } from './cryptography/signing-key.js';
 export { DatabaseUnreachableError } from './database/data-source.js';
+export { OperatorError, PortInUseError, runEntryPoint } from './operator-error.js';
 export { loadEnvironment, parseSettings } from './settings.js';
-export { PortInUseError, runEntryPoint, StartupError } from './startup-error.js';
 export { waitForStopSignal } from './stop-signal.js';

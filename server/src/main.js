@@ -1,8 +1,8 @@
 import { startListening } from './create-server.js';
 import { LOGGER } from './injection-tokens.js';
+import { runEntryPoint } from './operator-error.js';
 import { createProductionServer } from './production-server.js';
 import { loadEnvironment, parseSettings } from './settings.js';
-import { runEntryPoint } from './startup-error.js';
 import { waitForStopSignal } from './stop-signal.js';
 
 await runEntryPoint(async () => {

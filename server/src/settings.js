@@ -4,7 +4,7 @@ import { hashSchema } from '@waxmark/core/inputs';
 import dotenv from 'dotenv';
 import { z } from 'zod';
 
-import { StartupError } from './startup-error.js';
+import { OperatorError } from './operator-error.js';
 
 const S3_VARIABLES = ['S3_BUCKET', 'S3_ACCESS_KEY', 'S3_SECRET_KEY'];
 
@@ -53,7 +53,7 @@ export function loadEnvironment() {
     return Object.fromEntries(trimmedEntries.filter(([, value]) => value !== ''));
 }
 
-/** Returns the settings for `environment`, or throws a StartupError that names each missing or invalid variable. */
+/** Returns the settings for `environment`, or throws a OperatorError that names each missing or invalid variable. */
 export function parseSettings(environment) {
     const { data: variables, error } = environmentSchema.safeParse(environment);
     const problems = [
@@ -63,7 +63,7 @@ export function parseSettings(environment) {
         ...findStoreProblems(environment),
     ];
     if (problems.length > 0) {
-        throw new StartupError([...problems, 'Each setting is explained in .env.example.'].join('\n'));
+        throw new OperatorError([...problems, 'Each setting is explained in .env.example.'].join('\n'));
     }
     return {
         databaseUrl: variables.DATABASE_URL,

@@ -13,7 +13,7 @@ export async function waitForStopSignal() {
         process.on('SIGTERM', resolve);
     });
     setTimeout(() => {
-        console.error(`Requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms, and were cut off.`);
+        console.error(`Requests or jobs were still running after ${SHUTDOWN_TIMEOUT_MS} ms, and were aborted.`);
         process.exit(0);
     }, SHUTDOWN_TIMEOUT_MS).unref();
 }

@@ -2,10 +2,10 @@ import { describeProblem, formatCount } from '@waxmark/core';
 import { DataSource, In } from 'typeorm';
 
 import { Record } from '../database/schemas/record.schema.js';
+import { OperatorError } from '../operator-error.js';
 import { RecordCheckService } from '../services/record-check.service.js';
 import { StoreAuditService } from '../services/store-audit.service.js';
 import { StoreHealthService } from '../services/store-health.service.js';
-import { StartupError } from '../startup-error.js';
 
 /**
  * Prints each damaged record and unknown object, and returns true if there is none. It names records by id, because a
@@ -13,7 +13,7 @@ import { StartupError } from '../startup-error.js';
  */
 export async function checkInstallation(app) {
     if (!(await app.get(StoreHealthService).isHealthy())) {
-        throw new StartupError(
+        throw new OperatorError(
             'The store is unreachable or lacks this database’s marker, so nothing was checked. ' +
                 'Check MEDIA_DIR, or the S3_ settings.',
         );

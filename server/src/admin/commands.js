@@ -7,17 +7,17 @@ import { createKeyFile } from '../cryptography/signing-key.js';
 import { User } from '../database/schemas/user.schema.js';
 import { CLOCK } from '../injection-tokens.js';
 import { JobRunnerService } from '../jobs/job-runner.service.js';
+import { OperatorError } from '../operator-error.js';
 import { DeletionService } from '../services/deletion.service.js';
 import { PURGE_JOB } from '../services/purge.service.js';
 import { TiersService } from '../services/tiers.service.js';
-import { StartupError } from '../startup-error.js';
 
 export async function createSigningKey(file) {
     let publicKey;
     try {
         publicKey = await createKeyFile(file);
     } catch (error) {
-        throw new StartupError(
+        throw new OperatorError(
             error.code === 'EEXIST'
                 ? `${file} already exists, and was left unchanged.`
                 : `The key can't be written: ${error.message}`,
@@ -46,7 +46,7 @@ export async function takeDownLink(app, recordReference) {
         .get(DataSource)
         .transaction((manager) => deletion.deleteRecords(manager, recordReference));
     if (deletedCount === 0) {
-        throw new StartupError('No record has this link or id. It may be deleted already.');
+        throw new OperatorError('No record has this link or id. It may be deleted already.');
     }
     await app.get(JobRunnerService).runJob(PURGE_JOB);
     console.log('The link is closed, and its record is deleted.');
@@ -55,7 +55,7 @@ export async function takeDownLink(app, recordReference) {
 async function requireUser(app, email) {
     const user = await app.get(DataSource).manager.findOneBy(User, { email });
     if (!user) {
-        throw new StartupError(`No account has the address ${email}.`);
+        throw new OperatorError(`No account has the address ${email}.`);
     }
     return user;
 }

@@ -5,8 +5,8 @@ import pg from 'pg';
 import { createServer } from '../create-server.js';
 import { DatabaseUnreachableError } from '../database/data-source.js';
 import { JOB_INTERVAL_NAME } from '../jobs/job-runner.service.js';
+import { OperatorError } from '../operator-error.js';
 import { loadEnvironment, parseSettings } from '../settings.js';
-import { StartupError } from '../startup-error.js';
 
 const UNDEFINED_TABLE = '42P01';
 
@@ -39,7 +39,7 @@ async function readDatabaseRole(databaseUrl) {
         return rows[0].role;
     } catch (error) {
         if (error.code === UNDEFINED_TABLE) {
-            throw new StartupError('DATABASE_URL names a database on which no Waxmark server has started yet.');
+            throw new OperatorError('DATABASE_URL names a database on which no Waxmark server has started yet.');
         }
         throw new DatabaseUnreachableError(error);
     } finally {

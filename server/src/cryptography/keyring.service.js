@@ -4,7 +4,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
 import { SETTINGS } from '../injection-tokens.js';
-import { StartupError } from '../startup-error.js';
+import { OperatorError } from '../operator-error.js';
 import { exportPublicKey, readKeyFile } from './signing-key.js';
 
 /** Holds the signing key, its hex `publicKey`, and `trustedKeys` (the current key first, then the retired ones). */
@@ -28,7 +28,7 @@ export class KeyringService {
             [this.trustedKeys],
         );
         if (untrustedRows.length > 0) {
-            throw new StartupError(
+            throw new OperatorError(
                 'Records in this database were signed with a key other than the one in SEAL_KEY_FILE. Restore that ' +
                     `file, or add to SEAL_RETIRED_KEYS: ${untrustedRows.map((row) => row.publicKey).join(',')}`,
             );

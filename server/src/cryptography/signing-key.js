@@ -1,7 +1,7 @@
 import { createPrivateKey, createPublicKey, generateKeyPairSync, verify } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { StartupError } from '../startup-error.js';
+import { OperatorError } from '../operator-error.js';
 
 /** Writes a new Ed25519 private key to `file` and returns its public key. Rejects with EEXIST if `file` exists. */
 export async function createKeyFile(file) {
@@ -19,13 +19,13 @@ export async function readKeyFile(file) {
     try {
         privateKey = createPrivateKey(await readFile(file));
     } catch (error) {
-        throw new StartupError(
+        throw new OperatorError(
             `SEAL_KEY_FILE (${file}) can't be read as a PEM private key: ${error.code}. ` +
                 'To make one, run: npm run admin -- new-key FILE',
         );
     }
     if (privateKey.asymmetricKeyType !== 'ed25519') {
-        throw new StartupError(`SEAL_KEY_FILE (${file}) has key type ${privateKey.asymmetricKeyType}, not ed25519.`);
+        throw new OperatorError(`SEAL_KEY_FILE (${file}) has key type ${privateKey.asymmetricKeyType}, not ed25519.`);
     }
     return privateKey;
 }

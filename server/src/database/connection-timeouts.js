@@ -6,7 +6,7 @@ export const IDLE_TRANSACTION_TIMEOUT_MS = 60 * SECOND_MS;
 
 /**
  * Closes its connection if a query gets no reply. node-postgres's `query_timeout` would leave it open, and the pool
- * would hand it out again inside a transaction that never commits.
+ * would reuse it inside a transaction that never commits.
  */
 class TimeoutClient extends pg.Client {
     async query(...parameters) {
@@ -19,7 +19,7 @@ class TimeoutClient extends pg.Client {
     }
 }
 
-/** Makes PostgreSQL cancel an abandoned query, and release the locks of a server that is frozen or cut off. */
+/** Makes PostgreSQL cancel an abandoned query, and release the locks of a server that hangs or is partitioned. */
 function setSessionTimeouts(client) {
     return client.query(
         `SET statement_timeout = ${QUERY_TIMEOUT_MS};

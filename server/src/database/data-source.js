@@ -3,7 +3,7 @@ import path from 'node:path';
 import { SECOND_MS } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
-import { StartupError } from '../startup-error.js';
+import { OperatorError } from '../operator-error.js';
 import { POOL_TIMEOUT_OPTIONS } from './connection-timeouts.js';
 import { migrateDatabase } from './migrate.js';
 
@@ -40,7 +40,7 @@ async function connectDataSource(options) {
     }
 }
 
-export class DatabaseUnreachableError extends StartupError {
+export class DatabaseUnreachableError extends OperatorError {
     constructor(cause) {
         super(
             `PostgreSQL can't be reached (${cause.message || cause.code}). Start it, and set DATABASE_URL to its ` +

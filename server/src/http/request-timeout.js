@@ -2,7 +2,8 @@ import { MINUTE_MS } from '@waxmark/core';
 
 const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
 
-// Closes the connection of a client that has stopped reading. A publish is silent while it hashes, so this is long.
+// Closes the connection of a client that has stopped reading. It is long because a publish sends nothing
+// while it hashes.
 const SOCKET_IDLE_TIMEOUT_MS = 10 * MINUTE_MS;
 
 const timersByRequest = new WeakMap();

@@ -6,7 +6,7 @@ import { DataSource } from 'typeorm';
 
 import { ServiceUnavailableError } from '../http/api-error.js';
 import { LOGGER } from '../injection-tokens.js';
-import { StartupError } from '../startup-error.js';
+import { OperatorError } from '../operator-error.js';
 import { MARKER_KEY } from '../storage/object-keys.js';
 import { ObjectMissingError } from '../storage/store-errors.js';
 import { STORE } from '../storage/store.token.js';
@@ -63,7 +63,7 @@ export class StoreHealthService {
             }
             return await this.#readMarker();
         } catch (error) {
-            throw new StartupError(
+            throw new OperatorError(
                 `The store can't be written (${error.message || error.code}). Check MEDIA_DIR, or the S3_ settings.`,
             );
         }

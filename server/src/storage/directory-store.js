@@ -23,7 +23,7 @@ export class DirectoryStore {
         await mkdir(this.directory, { recursive: true, mode: 0o700 });
     }
 
-    async scanObject(key, onChunk, { signal } = {}) {
+    async scanObject(key, onChunk) {
         let fileDescriptor;
         try {
             fileDescriptor = openSync(this.#getPath(key), READ_FLAGS);
@@ -33,7 +33,7 @@ export class DirectoryStore {
         try {
             // Read before the content, so that a write during the scan invalidates this version.
             const version = getFileVersion(fstatSync(fileDescriptor, { bigint: true }), key);
-            return { bytes: scanFileSync(fileDescriptor, onChunk, signal), version };
+            return { bytes: scanFileSync(fileDescriptor, onChunk), version };
         } finally {
             closeSync(fileDescriptor);
         }

@@ -25,10 +25,9 @@ export class S3Store {
         await this.client.listObjectsV2({ Bucket: this.bucket, MaxKeys: 1 });
     }
 
-    async scanObject(key, onChunk, { signal } = {}) {
+    async scanObject(key, onChunk) {
         const { stream, bytes, version } = await this.openObject(key);
         for await (const chunk of stream) {
-            signal?.throwIfAborted();
             onChunk(chunk);
         }
         return { bytes, version };

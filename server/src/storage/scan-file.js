@@ -7,10 +7,9 @@ const buffer = Buffer.allocUnsafeSlow(256 * 1024);
  * Passes the content of an open file to `onChunk`, and returns its length. A chunk is valid only during the call.
  * Blocks the thread, so it is for workers only.
  */
-export function scanFileSync(fileDescriptor, onChunk, signal) {
+export function scanFileSync(fileDescriptor, onChunk) {
     let totalBytes = 0;
     for (;;) {
-        signal?.throwIfAborted();
         const byteCount = readSync(fileDescriptor, buffer, 0, buffer.length, totalBytes);
         if (byteCount === 0) {
             return totalBytes;

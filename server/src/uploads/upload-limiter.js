@@ -1,4 +1,4 @@
-import { ApiError, ServiceUnavailableError } from '../http/api-error.js';
+import { ApiError, DEFAULT_RETRY_AFTER_SEC, ServiceUnavailableError } from '../http/api-error.js';
 import { KeyedCounter } from '../keyed-counter.js';
 
 // Each request holds buffers, a file descriptor and one of PostgreSQL's lock slots (6,400 by default).
@@ -11,7 +11,9 @@ export class UploadLimiter {
 
     async runRequest(ownerId, action) {
         if (this.#counter.getCount(ownerId) >= MAX_UPLOADS_PER_ACCOUNT) {
-            throw new ApiError(429, 'too-many-uploads', 'Too many uploads are running at once.', { retryAfterSec: 5 });
+            throw new ApiError(429, 'too-many-uploads', 'Too many uploads are running at once.', {
+                retryAfterSec: DEFAULT_RETRY_AFTER_SEC,
+            });
         }
         if (this.#counter.totalCount >= MAX_UPLOADS_PER_SERVER) {
             throw new ServiceUnavailableError('overloaded');

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream';
 
 import pg from 'pg';
 
-/** Starts a TCP proxy in front of `databaseUrl`, so that a test can cut one server off and leave PostgreSQL running. */
+/** Starts a TCP proxy in front of `databaseUrl`, so that a test can disconnect one server and leave PostgreSQL running. */
 export async function startDatabaseProxy(databaseUrl) {
     const { host, port, user, password, database } = new pg.Client(databaseUrl);
     const upstreamAddress = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };

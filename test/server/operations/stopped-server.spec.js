@@ -67,7 +67,7 @@ describe('a server that is stopped', () => {
 
         const result = await serverProcess.stop('SIGTERM');
 
-        expect(result).toEqual({ exitCode: 0, output: expect.stringContaining('were cut off') });
+        expect(result).toEqual({ exitCode: 0, output: expect.stringContaining('were aborted') });
     });
 
     it('by SIGTERM finishes a running upload', async () => {

@@ -10,7 +10,7 @@ import { createStore } from '@waxmark/server/src/storage/create-store.js';
 import { getUploadKeys } from '@waxmark/server/src/storage/object-keys.js';
 import { getSegmentKey } from '@waxmark/server/src/storage/segments.js';
 import { ObjectChangedError, ObjectMissingError } from '@waxmark/server/src/storage/store-errors.js';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createDirectoryInstallation, describeEachStore, describeS3Store } from '../../support/test-stores.js';
 import { waitUntil } from '../../support/wait-until.js';
@@ -62,11 +62,14 @@ describeEachStore('a store', ({ createInstallation }) => {
         expect(Buffer.concat(chunks).equals(content)).toBe(true);
     });
 
-    it('stops a scan when its signal aborts', async () => {
+    it('stops a scan when onChunk throws', async () => {
         await store.putObject(keys.storageKey, randomBytes(4 * MEGABYTE));
-        const controller = new AbortController();
-        const scan = store.scanObject(keys.storageKey, () => controller.abort(), { signal: controller.signal });
-        await expect(scan).rejects.toMatchObject({ name: 'AbortError' });
+        const error = new Error('aborted');
+        const onChunk = vi.fn(() => {
+            throw error;
+        });
+        await expect(store.scanObject(keys.storageKey, onChunk)).rejects.toBe(error);
+        expect(onChunk).toHaveBeenCalledOnce();
     });
 
     it('reads a range of the scanned version, and reports the whole size', async () => {
