@@ -1,4 +1,4 @@
-// Injection tokens for the values that an entry point passes to createServer.
+// Injection tokens for the providers that are not classes.
 
 /** The result of parseSettings. */
 export const SETTINGS = Symbol('settings');
@@ -14,3 +14,6 @@ export const GOOGLE_KEYS = Symbol('googleKeys');
 
 /** The purchase checker, or null if every purchase is refused. */
 export const PURCHASE_CHECKER = Symbol('purchaseChecker');
+
+/** The result of createStore. */
+export const STORE = Symbol('store');

@@ -1,4 +1,4 @@
-// Vitest's global setup for the journeys. Also a command: node test/setup/export-app.js OUTPUT_DIRECTORY
+// Vitest's global setup for the journeys.
 import { mkdtemp, rm } from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -31,8 +31,4 @@ export async function setup(project) {
     const { directory, remove } = await exportAppTemporarily();
     project.provide('appExportDirectory', directory);
     return remove;
-}
-
-if (process.argv[1] === import.meta.filename) {
-    await exportApp(path.resolve(process.argv[2]));
 }

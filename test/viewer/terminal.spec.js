@@ -5,7 +5,7 @@ import { Readable } from 'node:stream';
 
 import { buildLink } from '@waxmark/core';
 import { MediaAccessService } from '@waxmark/server/src/services/media-access.service.js';
-import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { downloadExport } from '../support/downloads.js';
 import { createPhoto } from '../support/photos.js';
@@ -50,21 +50,21 @@ function buildOutcome(exitCode, text) {
 }
 
 describe('a link', () => {
-    test('that is intact exits 0, after progress and a list of its items', async () => {
+    it('that is intact exits 0, after progress and a list of its items', async () => {
         expect(await runVerify([record.url])).toEqual({
             exitCode: 0,
             output: expect.stringMatching(/Checking….*1 +Photo +CAPTURED LIVE.*3 +Note +Attached\n\nSEALED: /s),
         });
     });
 
-    test('with a replaced file exits 1 and names the item', async () => {
+    it('with a replaced file exits 1 and names the item', async () => {
         const { url, items } = await owner.publishRecord();
         await writeFile((await server.getStoredPaths(items[1].id)).original, await createPhoto());
 
         expect(await runVerify([url])).toEqual(buildOutcome(1, 'TAMPERED: Item 2 is not what was sealed.'));
     });
 
-    test('whose server says sealed but sends other bytes exits 1', async () => {
+    it('whose server says sealed but sends other bytes exits 1', async () => {
         const spy = vi
             .spyOn(server.app.get(MediaAccessService), 'openMedia')
             .mockImplementationOnce(async (media) => Readable.from([Buffer.alloc(media.bytes)]));
@@ -73,7 +73,7 @@ describe('a link', () => {
         expect(await runVerify([record.url])).toEqual(buildOutcome(1, 'TAMPERED: Item 1 is not what was sealed.'));
     });
 
-    test.each([
+    it.each([
         ['open sesame\r\n', 0, 'SEALED'],
         ['wrong\n', 2, 'Wrong password. 4 attempts left.'],
         ['', 2, 'This record needs a password.'],
@@ -83,17 +83,17 @@ describe('a link', () => {
         expect(await runVerify([url], input)).toEqual(buildOutcome(exitCode, text));
     });
 
-    test('that is unknown exits 2', async () => {
+    it('that is unknown exits 2', async () => {
         expect(await runVerify([buildLink(server.url, 'A'.repeat(22))])).toEqual(
             buildOutcome(2, 'no longer available'),
         );
     });
 
-    test('signed with another key than --key exits 2', async () => {
+    it('signed with another key than --key exits 2', async () => {
         expect(await runVerify([record.url, '--key', 'ab'.repeat(32)])).toEqual(buildOutcome(2, 'COULD NOT CHECK'));
     });
 
-    test('cannot fake a verdict with control characters in its title', async () => {
+    it('cannot fake a verdict with control characters in its title', async () => {
         const { url } = await owner.publishRecord({ title: 'x\u001b[8m\u202E', items: [{ text: 'Note' }] });
 
         expect((await runVerify([url])).output).toContain('x\\u{1b}[8m\\u{202e}');
@@ -101,27 +101,27 @@ describe('a link', () => {
 });
 
 describe('a ZIP', () => {
-    test('that is true exits 0', async () => {
+    it('that is true exits 0', async () => {
         expect(await runVerify(['true.zip', record.url])).toEqual(buildOutcome(0, record.sealHash));
     });
 
-    test('needs no server with --key', async () => {
+    it('needs no server with --key', async () => {
         const key = JSON.parse(files['statement.json']).publicKey.toUpperCase();
 
         expect(await runVerify(['true.zip', unreachableLink, '--key', key])).toEqual(buildOutcome(0, 'SEALED'));
     });
 
-    test('with neither a server nor --key exits 2, and does not fall back on the ZIP’s key', async () => {
+    it('with neither a server nor --key exits 2, and does not fall back on the ZIP’s key', async () => {
         expect(await runVerify(['true.zip', unreachableLink])).toEqual(buildOutcome(2, 'give it with --key'));
     });
 
-    test('with a photo added exits 1 and names it', async () => {
+    it('with a photo added exits 1 and names it', async () => {
         const name = await saveFile('added.zip', await packZip({ ...files, 'items/004.jpg': 'x' }));
 
         expect(await runVerify([name, record.url])).toEqual(buildOutcome(1, 'Added after sealing: items/004.jpg'));
     });
 
-    test('forged together with its link exits 2', async () => {
+    it('forged together with its link exits 2', async () => {
         const { zip, slug } = await forgeZip(files);
 
         expect(await runVerify([await saveFile('forged.zip', zip), buildLink(server.url, slug)])).toEqual(
@@ -129,7 +129,7 @@ describe('a ZIP', () => {
         );
     });
 
-    test('says which item a loose file is', async () => {
+    it('says which item a loose file is', async () => {
         const name = await saveFile('IMG 1.jpg', files['items/002.jpg']);
 
         expect(await runVerify(['true.zip', record.url, '--file', name])).toEqual(
@@ -138,7 +138,7 @@ describe('a ZIP', () => {
     });
 });
 
-test.each([
+it.each([
     ['no link', () => ['true.zip'], 'give one link'],
     ['a short key', () => [record.url, '--key', 'abc'], '64 hexadecimal digits'],
     ['a missing file', () => ['absent.zip', record.url], 'doesn’t exist'],

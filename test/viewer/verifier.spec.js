@@ -3,7 +3,7 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { buildLink } from '@waxmark/core';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { downloadExport } from '../support/downloads.js';
 import { readMediaFixture } from '../support/media-fixtures.js';
@@ -39,13 +39,13 @@ async function checkOffline(zipBytes, link = record.url) {
     return page;
 }
 
-test('the page’s Save link downloads the whole verifier', async () => {
+it('the page’s Save link downloads the whole verifier', async () => {
     const { content } = await downloadFromLink(await openPage(`${server.url}/verify`), 'Save this page');
 
     expect(content.toString() === verifierHtml).toBe(true);
 });
 
-test('a copy made with the browser’s Save Page works too', async () => {
+it('a copy made with the browser’s Save Page works too', async () => {
     const onlinePage = await openPage(`${server.url}/verify`);
     const page = await openPage(await saveVerifier(await onlinePage.content()), { offline: true });
 
@@ -55,7 +55,7 @@ test('a copy made with the browser’s Save Page works too', async () => {
 });
 
 describe('saved to disk, with the network off and the record deleted', () => {
-    test('the true ZIP is SEALED, and shown item by item', async () => {
+    it('the true ZIP is SEALED, and shown item by item', async () => {
         const page = await checkOffline(zip);
 
         expect(await waitForVerdict(page)).toBe('SEALED');
@@ -64,7 +64,7 @@ describe('saved to disk, with the network off and the record deleted', () => {
         expect(await getItemCard(page, 3).innerText()).toContain('Schlüssel übergeben 🔑');
     });
 
-    test('its photo opens full screen', async () => {
+    it('its photo opens full screen', async () => {
         const page = await checkOffline(zip);
 
         await clickButton(page, 'View photo 1 full screen');
@@ -72,7 +72,7 @@ describe('saved to disk, with the network off and the record deleted', () => {
         await expect.poll(() => page.getByRole('dialog').innerText()).toContain('Original, checked on this device');
     });
 
-    test('its video plays', async () => {
+    it('its video plays', async () => {
         const page = await checkOffline(zip);
 
         await clickButton(page, 'Play video 2');
@@ -80,28 +80,28 @@ describe('saved to disk, with the network off and the record deleted', () => {
         await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
     });
 
-    test('the link can be pasted with the message around it', async () => {
+    it('the link can be pasted with the message around it', async () => {
         const page = await checkOffline(zip, `Here it is (${record.url}?utm_source=mail). Thanks!`);
 
         expect(await waitForVerdict(page)).toBe('SEALED');
     });
 
-    test('a ZIP that Finder packed again is SEALED, with only the APIs of Safari 15', async () => {
-        const strayFiles = { 'Flat/': '', 'Flat/.DS_Store': 'x', '__MACOSX/Flat/._README.txt': 'x' };
+    it('a ZIP that Finder packed again is SEALED, with only the APIs of Safari 15', async () => {
+        const systemFiles = { 'Flat/': '', 'Flat/.DS_Store': 'x', '__MACOSX/Flat/._README.txt': 'x' };
         const page = await openPage(null, { offline: true });
         await removeNewerApis(page);
         await page.goto(await saveVerifier(verifierHtml));
 
         await submitZip(
             page,
-            await packZip({ ...strayFiles, ...renameFiles(files, (name) => `Flat/${name}`) }),
+            await packZip({ ...systemFiles, ...renameFiles(files, (name) => `Flat/${name}`) }),
             record.url,
         );
 
         expect(await waitForVerdict(page)).toBe('SEALED');
     });
 
-    test('an edited note is TAMPERED and withheld', async () => {
+    it('an edited note is TAMPERED and withheld', async () => {
         const page = await checkOffline(await packZip({ ...files, 'items/003.txt': 'No keys' }));
 
         await waitForVerdict(page);
@@ -110,21 +110,21 @@ describe('saved to disk, with the network off and the record deleted', () => {
         expect(await page.getByText('No keys').count()).toBe(0);
     });
 
-    test('an added photo is TAMPERED and named', async () => {
+    it('an added photo is TAMPERED and named', async () => {
         const page = await checkOffline(await packZip({ ...files, 'items/004.jpg': await createPhoto() }));
 
         expect(await waitForVerdict(page)).toBe('TAMPERED');
         expect(await page.getByRole('main').innerText()).toContain('items/004.jpg');
     });
 
-    test('a ZIP resealed with the real key is TAMPERED and not shown', async () => {
+    it('a ZIP resealed with the real key is TAMPERED and not shown', async () => {
         const page = await checkOffline((await forgeZip(files, await readServerKey(server))).zip);
 
         expect(await waitForVerdict(page)).toBe('TAMPERED');
         expect(await page.getByRole('main').innerText()).not.toMatch(/Forged title|CAPTURED LIVE/);
     });
 
-    test.each([
+    it.each([
         ['alone', {}],
         ['with a file added', { 'extra.jpg': 'x' }],
     ])('a ZIP and link forged together under another key, %s, are never green or shown', async (name, addedFiles) => {
@@ -136,14 +136,14 @@ describe('saved to disk, with the network off and the record deleted', () => {
         expect(await page.locator('body').innerText()).not.toMatch(/SEALED|Forged title|CAPTURED LIVE|still match/);
     });
 
-    test('a file that is no ZIP gets a clear message, and the link stays typed', async () => {
+    it('a file that is no ZIP gets a clear message, and the link stays typed', async () => {
         const page = await checkOffline(await createPhoto());
 
         expect(await page.getByRole('alert').innerText()).toContain('This file isn’t a ZIP.');
         expect(await page.getByLabel('The link that you were sent').inputValue()).toBe(record.url);
     });
 
-    test.each([
+    it.each([
         ['items/001.jpg', 'This file is item 1: the original photo'],
         ['README.txt', 'This file is not in the record.'],
     ])('a loose copy of %s gives "%s"', async (name, expectedText) => {

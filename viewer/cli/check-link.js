@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 
 import promptPassword from '@inquirer/password';
-import { formatCount, MINUTE_MS } from '@waxmark/core';
+import { canShowRecord, formatCount, MINUTE_MS } from '@waxmark/core';
 
 import { LinkSession } from '../src/link/link-session.js';
 import {
@@ -11,7 +11,6 @@ import {
     LOCKED_TITLE,
     UNAVAILABLE_TITLE,
 } from '../src/link/link-wording.js';
-import { canShowRecord } from '../src/record/result-wording.js';
 
 /** Opens the link, then downloads and hashes every original and preview. Returns core's check result. */
 export async function checkLink({ origin, slug, trustedKeys, onProgress, createHasher }) {

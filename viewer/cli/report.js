@@ -1,12 +1,14 @@
-import { describeItemCounts, describeProblem, formatUtcDateTime, KIND_NAMES, ORIGIN_LABELS } from '@waxmark/core';
-
-import { describeMatch, NO_MATCH_TEXT, WRONG_LINK_ADVICE } from '../src/archive/archive-wording.js';
 import {
     canShowRecord,
-    describeIntactRecord,
-    describeMatchingItems,
-    listProblems,
-} from '../src/record/result-wording.js';
+    describeItemCounts,
+    describeProblem,
+    formatUtcDateTime,
+    KIND_NAMES,
+    ORIGIN_LABELS,
+} from '@waxmark/core';
+
+import { describeMatch, NO_MATCH_TEXT, WRONG_LINK_ADVICE } from '../src/archive/archive-wording.js';
+import { describeIntactRecord, describeMatchingItems, listProblems } from '../src/record/result-wording.js';
 
 const VERDICT_WORDS = { sealed: 'SEALED', tampered: 'TAMPERED', unverifiable: 'COULD NOT CHECK' };
 

@@ -1,14 +1,13 @@
 // Usage: npm run verify -- [FILE.zip] LINK [--key HEX] [--file FILE]
 import path from 'node:path';
 
-import { HEX_256_PATTERN, parseLink } from '@waxmark/core';
+import { canShowRecord, HEX_256_PATTERN, parseLink } from '@waxmark/core';
 import { findItemsByHash } from '@waxmark/core/check-archive';
 import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import { checkZip } from '../src/archive/check-zip.js';
 import { hashFile } from '../src/archive/hash-file.js';
 import { fetchTrustedKeys } from '../src/link/link-api.js';
-import { canShowRecord } from '../src/record/result-wording.js';
 import { checkLink } from './check-link.js';
 import { createNativeHasher, readOpenFile } from './files.js';
 import { createProgressReporter } from './progress.js';

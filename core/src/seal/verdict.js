@@ -17,6 +17,11 @@ export function decideVerdict(problems) {
         .reduce(pickWorseVerdict, 'sealed');
 }
 
+/** Anybody can sign a record with a key of their own, so under an unknown key its labels and times mean nothing. */
+export function canShowRecord({ sealed, problems }) {
+    return sealed !== null && !problems.some(({ code }) => code === 'unknown-key');
+}
+
 function getSeverity(verdict) {
     return VERDICTS_BY_SEVERITY.indexOf(isVerdict(verdict) ? verdict : 'unverifiable');
 }

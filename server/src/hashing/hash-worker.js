@@ -9,7 +9,7 @@ import { createStore } from '../storage/create-store.js';
 import { ObjectMissingError } from '../storage/store-errors.js';
 import { PassState } from './pass-state.js';
 
-// A task claims no further object after this time, so that queued passes take turns with a long one.
+// A task claims no further object after this time, so that a long pass does not starve queued ones.
 const TIME_SLICE_MS = 25;
 
 const store = await createStore(workerData.storeSettings);

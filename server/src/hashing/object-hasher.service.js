@@ -44,18 +44,18 @@ export class ObjectHasherService {
      * Rejects with the reason of `signal` if that aborts, and with a 503 under overload.
      */
     async hashObjects(objects, { onProgress, ...options } = {}) {
-        const results = await this.runPassOnHealthyStore(objects, { onProgress, ...options });
+        const results = await this.#runPassOnHealthyStore(objects, { onProgress, ...options });
         if (!results.some(({ hash }) => hash === HASH_MISSING)) {
             return results;
         }
         // A disk can be unmounted and mounted again between two health checks, so an absence has to be seen twice.
         const missingObjects = objects.filter((object, index) => results[index].hash === HASH_MISSING);
-        const secondResults = await this.runPassOnHealthyStore(missingObjects, options);
+        const secondResults = await this.#runPassOnHealthyStore(missingObjects, options);
         return objects.map((object, index) => secondResults[missingObjects.indexOf(object)] ?? results[index]);
     }
 
-    /** A store without its marker may be the wrong one or half restored, so nothing that was read from it counts. */
-    async runPassOnHealthyStore(objects, options) {
+    /** A store without its marker may be the wrong one or half restored, so every result is then HASH_UNREADABLE. */
+    async #runPassOnHealthyStore(objects, options) {
         if (objects.length === 0) {
             return [];
         }

@@ -1,3 +1,5 @@
+import { canShowRecord } from '@waxmark/core';
+
 /** Returns the part of an open's 200 body that is the same for every caller with the same `isOwner`. */
 export function buildOpenReply(result, { isOwner, mediaAccess }) {
     const access = { recordId: result.record.id, isOwner };
@@ -18,8 +20,7 @@ export function buildOpenReply(result, { isOwner, mediaAccess }) {
 
 /** Returns the sealed items without a problem. Each of them has exactly one row. */
 function listMatchingItems({ sealed, problems }) {
-    // Anybody can write documents under a key of their own, so their content and MIME types are never served.
-    if (!sealed || problems.some(({ code }) => code === 'unknown-key')) {
+    if (!canShowRecord({ sealed, problems })) {
         return [];
     }
     return sealed.items.filter((item) => !problems.some(({ position }) => position === item.position));

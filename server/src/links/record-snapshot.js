@@ -1,3 +1,7 @@
+import { checkRecord } from '@waxmark/core';
+
+import { verifySignature } from '../cryptography/signing-key.js';
+
 /**
  * Returns `{ record, seal, items }` for a published or expired record, or null. One SQL statement reads all of it, so
  * the rows come from one snapshot even while a purge removes them.
@@ -18,6 +22,12 @@ export async function loadRecordSnapshot(dataSource, recordId) {
         seal: { manifest, statement, signature },
         items: (items ?? []).map((item) => ({ ...item, serverCapturedAt: normalizeTime(item.serverCapturedAt) })),
     };
+}
+
+/** Runs core's checkRecord on a snapshot whose `items` each have a `computedHash` and a `computedPreviewHash`. */
+export function checkSnapshot({ record, seal, items }, trustedKeys) {
+    const found = { title: record.title, sealHash: record.sealHash, items };
+    return checkRecord({ slug: record.slug, seal, trustedKeys, verifySignature, found });
 }
 
 /** PostgreSQL holds times that a Date cannot, such as `infinity`. Those stay as they are and match no sealed time. */

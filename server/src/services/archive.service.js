@@ -1,15 +1,14 @@
 import zlib from 'node:zlib';
 
 import { Dependencies, Injectable } from '@nestjs/common';
-import { buildLink, checkRecord, hashText } from '@waxmark/core';
+import { buildLink, hashText } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
 import { KeyringService } from '../cryptography/keyring.service.js';
-import { verifySignature } from '../cryptography/signing-key.js';
 import { listArchiveEntries } from '../exports/archive/entries.js';
 import { SETTINGS } from '../injection-tokens.js';
 import { LinkUnavailableError } from '../links/link-state.js';
-import { loadRecordSnapshot } from '../links/record-snapshot.js';
+import { checkSnapshot, loadRecordSnapshot } from '../links/record-snapshot.js';
 import { StoreHealthService } from './store-health.service.js';
 import { SealMismatchError, VerifiedObjectsService } from './verified-objects.service.js';
 
@@ -34,13 +33,10 @@ export class ArchiveService {
             throw new LinkUnavailableError();
         }
         const { record, seal, items } = snapshot;
-        const { verdict, sealed } = checkRecord({
-            slug: record.slug,
-            seal,
-            trustedKeys: this.keyring.trustedKeys,
-            verifySignature,
-            found: { title: record.title, sealHash: record.sealHash, items: items.map(assumeFilesIntact) },
-        });
+        const { verdict, sealed } = checkSnapshot(
+            { record, seal, items: items.map(assumeFilesIntact) },
+            this.keyring.trustedKeys,
+        );
         if (verdict !== 'sealed') {
             throw new SealMismatchError();
         }

@@ -4,10 +4,9 @@ import { DataSource } from 'typeorm';
 
 import { AccessTokensService } from '../cryptography/access-tokens.service.js';
 import { ServiceUnavailableError } from '../http/api-error.js';
-import { CLOCK } from '../injection-tokens.js';
+import { CLOCK, STORE } from '../injection-tokens.js';
 import { assertLinkAvailable, LinkUnavailableError, loadLinkState } from '../links/link-state.js';
 import { ObjectChangedError, ObjectMissingError } from '../storage/store-errors.js';
-import { STORE } from '../storage/store.token.js';
 import { StoreHealthService } from './store-health.service.js';
 
 /** Issues and resolves the media and download URLs in an open's reply. `access` is `{ recordId, isOwner }`. */

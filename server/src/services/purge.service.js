@@ -6,10 +6,9 @@ import { DiscardedUpload } from '../database/schemas/discarded-upload.schema.js'
 import { Item } from '../database/schemas/item.schema.js';
 import { PurgeJob } from '../database/schemas/purge-job.schema.js';
 import { Record } from '../database/schemas/record.schema.js';
-import { CLOCK, LOGGER } from '../injection-tokens.js';
+import { CLOCK, LOGGER, STORE } from '../injection-tokens.js';
 import { JobRunnerService } from '../jobs/job-runner.service.js';
 import { getUploadKeys } from '../storage/object-keys.js';
-import { STORE } from '../storage/store.token.js';
 import { UploadLocksService } from '../uploads/upload-locks.service.js';
 import { StoreHealthService } from './store-health.service.js';
 

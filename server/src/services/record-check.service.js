@@ -1,17 +1,16 @@
 import { hash } from 'node:crypto';
 
 import { Dependencies, Injectable } from '@nestjs/common';
-import { checkRecord, HASH_MISSING } from '@waxmark/core';
+import { HASH_MISSING } from '@waxmark/core';
 import { DataSource } from 'typeorm';
 
 import { KeyringService } from '../cryptography/keyring.service.js';
-import { verifySignature } from '../cryptography/signing-key.js';
 import { ObjectHasherService } from '../hashing/object-hasher.service.js';
 import { SharedPasses } from '../hashing/shared-passes.js';
 import { listStoredObjects } from '../hashing/stored-objects.js';
 import { CLOCK } from '../injection-tokens.js';
 import { loadLinkState } from '../links/link-state.js';
-import { loadRecordSnapshot } from '../links/record-snapshot.js';
+import { checkSnapshot, loadRecordSnapshot } from '../links/record-snapshot.js';
 
 @Injectable()
 @Dependencies(DataSource, ObjectHasherService, KeyringService, CLOCK)
@@ -49,13 +48,7 @@ export class RecordCheckService {
             return null;
         }
         const { record, seal } = snapshot;
-        const result = checkRecord({
-            slug: record.slug,
-            seal,
-            trustedKeys: this.keyring.trustedKeys,
-            verifySignature,
-            found: { title: record.title, sealHash: record.sealHash, items: items.map(describeFoundItem) },
-        });
+        const result = checkSnapshot({ record, seal, items: items.map(describeFoundItem) }, this.keyring.trustedKeys);
         return { ...result, seal, record: { ...record, ...linkState }, items, checkedAt: this.clock.now() };
     }
 

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
+import { STORE } from '../injection-tokens.js';
 import { MARKER_KEY, parseUploadId } from '../storage/object-keys.js';
-import { STORE } from '../storage/store.token.js';
 import { StoreHealthService } from './store-health.service.js';
 
 const BATCH_SIZE = 1000;

@@ -5,11 +5,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
 import { ServiceUnavailableError } from '../http/api-error.js';
-import { LOGGER } from '../injection-tokens.js';
+import { LOGGER, STORE } from '../injection-tokens.js';
 import { OperatorError } from '../operator-error.js';
 import { MARKER_KEY } from '../storage/object-keys.js';
 import { ObjectMissingError } from '../storage/store-errors.js';
-import { STORE } from '../storage/store.token.js';
 
 /**
  * The store is healthy while its marker equals `installation.storeMarker`. This distinguishes a removed object from a

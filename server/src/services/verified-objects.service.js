@@ -6,7 +6,7 @@ import { HASH_UNREADABLE } from '@waxmark/core';
 
 import { ObjectHasherService } from '../hashing/object-hasher.service.js';
 import { ApiError, ServiceUnavailableError } from '../http/api-error.js';
-import { STORE } from '../storage/store.token.js';
+import { STORE } from '../injection-tokens.js';
 
 export class SealMismatchError extends ApiError {
     constructor() {
@@ -14,7 +14,7 @@ export class SealMismatchError extends ApiError {
     }
 }
 
-/** Reads stored objects for anything that is derived from them, and hashes the very bytes that it hands out. */
+/** Reads stored objects for anything that is derived from them, and hashes exactly the bytes that it returns. */
 @Injectable()
 @Dependencies(STORE, ObjectHasherService)
 export class VerifiedObjectsService {

@@ -3,13 +3,12 @@ import { DataSource, In } from 'typeorm';
 
 import { Item } from '../database/schemas/item.schema.js';
 import { Record } from '../database/schemas/record.schema.js';
-import { LOGGER } from '../injection-tokens.js';
+import { LOGGER, STORE } from '../injection-tokens.js';
 import { JobRunnerService } from '../jobs/job-runner.service.js';
 import { MediaInspectorService } from '../media/media-inspector.service.js';
 import { DeletionService } from '../services/deletion.service.js';
 import { StoreHealthService } from '../services/store-health.service.js';
 import { getUploadKeys } from '../storage/object-keys.js';
-import { STORE } from '../storage/store.token.js';
 import { buildDoneColumns, findFailureReason } from './ingestion-result.js';
 import { throwStorageUnavailable } from './storage-unavailable.js';
 import { UploadLocksService } from './upload-locks.service.js';

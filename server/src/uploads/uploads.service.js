@@ -2,10 +2,10 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 
 import { ApiError, NotFoundError } from '../http/api-error.js';
+import { STORE } from '../injection-tokens.js';
 import { assertDraft, findOwnedItem } from '../services/record-access.js';
 import { StoreHealthService } from '../services/store-health.service.js';
 import { getUploadKeys } from '../storage/object-keys.js';
-import { STORE } from '../storage/store.token.js';
 import { IngestionService } from './ingestion.service.js';
 import { RequestBody } from './request-body.js';
 import { throwStorageUnavailable } from './storage-unavailable.js';

@@ -1,5 +1,5 @@
+import { STORE } from '@waxmark/server/src/injection-tokens.js';
 import { MARKER_KEY } from '@waxmark/server/src/storage/object-keys.js';
-import { STORE } from '@waxmark/server/src/storage/store.token.js';
 import { afterAll, afterEach, beforeAll, beforeEach, vi } from 'vitest';
 
 import { startTestServer } from '../../support/test-server.js';

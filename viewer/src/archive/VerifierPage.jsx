@@ -1,10 +1,9 @@
-import { buildLink, describeProblem, formatCount } from '@waxmark/core';
+import { buildLink, canShowRecord, describeProblem, formatCount } from '@waxmark/core';
 import { useState } from 'preact/hooks';
 
 import { PrintButton } from '../record/PrintButton.jsx';
 import { RecordSkeleton } from '../record/RecordSkeleton.jsx';
 import { RecordView, WithheldRecord } from '../record/RecordView.jsx';
-import { canShowRecord } from '../record/result-wording.js';
 import { SealPanel } from '../record/SealPanel.jsx';
 import { useSessionState } from '../record/use-session-state.js';
 import { VerdictBanner } from '../record/VerdictBanner.jsx';

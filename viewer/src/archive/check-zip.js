@@ -33,7 +33,7 @@ const MESSAGES_BY_ZIP_ERROR = {
     [zip.ERR_AMBIGUOUS_ARCHIVE]: MESSAGES.ambiguous,
 };
 
-/** Only these count against an entry. An unexpected error must not accuse the ZIP's sender. */
+/** Only these mark an entry as corrupt. An unexpected error must not give the verdict `tampered`. */
 const CORRUPT_ENTRY_ERRORS = [
     zip.ERR_AMBIGUOUS_ARCHIVE,
     zip.ERR_ENTRY_DATA_OUT_OF_BOUNDS,

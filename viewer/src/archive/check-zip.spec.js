@@ -1,6 +1,6 @@
 import { sealTestRecord } from '@waxmark/test/support/sealed-record.js';
 import { buildArchiveFiles, packZip } from '@waxmark/test/viewer/zip-tools.js';
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { checkZip, UncheckableZipError } from './check-zip.js';
 
@@ -20,7 +20,7 @@ function replaceBytes(zip, pattern, replacement) {
     return Buffer.from(zip.toString('latin1').replace(pattern, replacement), 'latin1');
 }
 
-test.each([
+it.each([
     ['stored', { level: 0 }],
     ['compressed', {}],
     ['ZIP64', { zip64: true }],
@@ -29,13 +29,13 @@ test.each([
     expect((await checkBytes(await packZip(files, options))).verdict).toBe('sealed');
 });
 
-test('a photo edited in place, with a stale CRC, is tampered', async () => {
+it('a photo edited in place, with a stale CRC, is tampered', async () => {
     const zip = replaceBytes(await packZip(files, { level: 0 }), 'a photo', 'a fraud');
 
     expect((await checkBytes(zip)).problems).toEqual([{ code: 'item-changed', position: 0 }]);
 });
 
-test('any flipped byte in a compressed photo is tampered', async () => {
+it('any flipped byte in a compressed photo is tampered', async () => {
     const zip = await packZip(files, { extendedTimestamp: false, dataDescriptor: false });
     const dataOffset = zip.indexOf('items/001.jpg') + 'items/001.jpg'.length;
 
@@ -46,7 +46,7 @@ test('any flipped byte in a compressed photo is tampered', async () => {
     }
 });
 
-test.each([
+it.each([
     ['before', { 'items/XXX.jpg': 'forged', ...files }],
     ['after', { ...files, 'items/XXX.jpg': 'forged' }],
 ])('a second entry with a photo’s name %s the true one is tampered', async (name, forgedFiles) => {
@@ -55,19 +55,19 @@ test.each([
     expect((await checkBytes(zip)).verdict).toBe('tampered');
 });
 
-test('an entry that has another name in its local header is tampered', async () => {
+it('an entry that has another name in its local header is tampered', async () => {
     const zip = replaceBytes(await packZip(files), 'items/001', 'items/002');
 
     expect((await checkBytes(zip)).verdict).toBe('tampered');
 });
 
-test('an entry that would unpack outside the folder is tampered', async () => {
+it('an entry that would unpack outside the folder is tampered', async () => {
     const zip = replaceBytes(await packZip({ ...files, 'XX/photo.jpg': 'forged' }), /XX\/photo/g, '../photo');
 
     expect((await checkBytes(zip)).addedNames).toEqual(['../photo.jpg']);
 });
 
-test.each([
+it.each([
     ['an empty file', async () => Buffer.alloc(0), 'isn’t a ZIP'],
     ['a PDF', async () => Buffer.from('%PDF-1.7 '.repeat(50)), 'isn’t a ZIP'],
     ['an unrelated ZIP', () => packZip({ 'manifest.json': '{}', 'icon.png': 'x' }), 'holds no sealed record'],
@@ -82,7 +82,7 @@ test.each([
     await expect(checkBytes(await createBytes())).rejects.toThrow(expectedMessage);
 });
 
-test('a disk that fails at any read gives no verdict', async () => {
+it('a disk that fails at any read gives no verdict', async () => {
     const zip = await packZip(files);
     function checkWithReadLimit(maxReadCount) {
         let readCount = 0;
@@ -108,7 +108,7 @@ test('a disk that fails at any read gives no verdict', async () => {
     expect([...outcomes]).toEqual([expect.stringContaining('couldn’t be read'), 'sealed']);
 });
 
-test('damage anywhere in a ZIP gives a verdict or a clear message', async () => {
+it('damage anywhere in a ZIP gives a verdict or a clear message', async () => {
     const zip = await packZip(files, { lastModDate: new Date(2027, 0, 7) });
     const unexpectedErrors = [];
 

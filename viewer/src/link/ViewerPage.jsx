@@ -1,10 +1,9 @@
 import { faLinkSlash, faRotateRight } from '@fortawesome/free-solid-svg-icons';
-import { BRANDING_TEXT, describeProblem } from '@waxmark/core';
+import { BRANDING_TEXT, canShowRecord, describeProblem } from '@waxmark/core';
 import { useLayoutEffect } from 'preact/hooks';
 
 import { RecordSkeleton } from '../record/RecordSkeleton.jsx';
 import { WithheldRecord } from '../record/RecordView.jsx';
-import { canShowRecord } from '../record/result-wording.js';
 import { useSessionState } from '../record/use-session-state.js';
 import { VerdictBanner } from '../record/VerdictBanner.jsx';
 import { CheckingBanner } from '../ui/Banner.jsx';

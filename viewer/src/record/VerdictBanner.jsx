@@ -1,9 +1,9 @@
 import { faCircleCheck, faTriangleExclamation } from '@fortawesome/free-solid-svg-icons';
-import { formatCount } from '@waxmark/core';
+import { canShowRecord, formatCount } from '@waxmark/core';
 
 import { Banner } from '../ui/Banner.jsx';
 import { Icon } from '../ui/Icon.jsx';
-import { canShowRecord, describeIntactRecord, describeMatchingItems, listProblems } from './result-wording.js';
+import { describeIntactRecord, describeMatchingItems, listProblems } from './result-wording.js';
 
 const MAX_LISTED_PROBLEMS = 3;
 

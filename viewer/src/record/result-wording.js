@@ -1,11 +1,6 @@
 // Statements about a check result, shared by the pages and the terminal verifier.
 import { describeProblem } from '@waxmark/core';
 
-/** Anybody can sign a record with a key of their own, so under an unknown key its labels and times mean nothing. */
-export function canShowRecord({ sealed, problems }) {
-    return sealed !== null && !problems.some(({ code }) => code === 'unknown-key');
-}
-
 /** Returns one `{ text, position }` per distinct sentence. */
 export function listProblems(problems) {
     const problemsByText = new Map(problems.map((problem) => [describeProblem(problem), problem]));

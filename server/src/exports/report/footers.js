@@ -1,10 +1,9 @@
-import { DISCLAIMER, formatShortFingerprint, MARK } from '@waxmark/core';
+import { BRANDING_TEXT, DISCLAIMER, formatShortFingerprint, MARK } from '@waxmark/core';
 
 import { CONTENT_WIDTH, drawDivider, LEFT, PALETTE, setTextStyle, TEXT_STYLES, writeText } from './layout.js';
 
 const FOOTER_STYLE = { ...TEXT_STYLES.secondary, size: 7.5 };
 const BRANDING_STYLE = { font: 'bold', size: 7.5, color: PALETTE.text };
-const BRANDING_TEXT = 'Sealed with Waxmark';
 const MARK_SIZE = 13;
 
 export function writeFooters(document, { sealHash, branding }) {

@@ -1,4 +1,5 @@
 import {
+    describeAttachedTime,
     formatBytes,
     formatDuration,
     formatUtcDateTime,
@@ -103,8 +104,7 @@ function writeHeader(document, item, contentHeight) {
     if (item.origin === 'live') {
         writeText(document, formatUtcDateTime(item.serverCapturedAt), { ...TEXT_STYLES.mono, size: 9.5 }, timeOptions);
     } else {
-        const verb = item.kind === 'note' ? 'written' : 'made';
-        writeText(document, `No claim about when it was ${verb}`, TEXT_STYLES.secondary, timeOptions);
+        writeText(document, describeAttachedTime(item.kind), TEXT_STYLES.secondary, timeOptions);
     }
     writeText(document, describeItem(item), TEXT_STYLES.secondary, { y: top + 32 });
     writeText(

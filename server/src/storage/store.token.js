@@ -1,2 +1,0 @@
-/** The result of createStore. */
-export const STORE = Symbol('store');
