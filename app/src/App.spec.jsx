@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SECOND_MS } from '@waxmark/core';
-import { advanceTime, enterText, getButton, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, enterText, getButton, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 import { createTestPhone } from '@waxmark/test/app/test-phone.js';
 import { AccessibilityInfo, RefreshControl } from 'react-native';
 
@@ -9,13 +9,13 @@ import { REQUEST_TIMEOUT_MS } from './network/http-client.js';
 
 async function renderApp(props) {
     render(<App {...props} />);
-    await advanceTime(1);
+    await advanceSeconds(1);
 }
 
 async function pullToRefresh() {
     const topmostControl = screen.UNSAFE_getAllByType(RefreshControl).at(-1);
     act(() => void topmostControl.props.onRefresh());
-    await advanceTime(1);
+    await advanceSeconds(1);
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -34,7 +34,7 @@ describe('Sign-in', () => {
 
         await submitCredentials(phone.credentials);
         expect(getButton('Sign in')).toBeBusy();
-        await advanceTime(REQUEST_TIMEOUT_MS / SECOND_MS);
+        await advanceSeconds(REQUEST_TIMEOUT_MS / SECOND_MS);
 
         expect(screen.getByRole('alert')).toHaveTextContent('Sign-in failed, try again');
         expect(screen.getByLabelText('Password')).toHaveDisplayValue(phone.credentials.password);
@@ -57,7 +57,7 @@ describe('Sign-in', () => {
         await enterText('Password', phone.credentials.password);
 
         fireEvent(screen.getByLabelText('Password'), 'submitEditing');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(screen.getByText('No records yet')).toBeOnTheScreen();
     });
@@ -118,7 +118,7 @@ describe('Record Detail', () => {
         phone.server.tamperWithItem(record.id, 0);
 
         await pressButton('Share PDF report');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(screen.getByRole('status')).toHaveTextContent('TAMPERED');
         expect(phone.device.sharing.shareDownload).not.toHaveBeenCalled();
@@ -167,7 +167,7 @@ describe('the error screen', () => {
         phone.network.setInterceptor(null);
 
         await pressButton('Try again');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(screen.getByText('No records yet')).toBeOnTheScreen();
     });

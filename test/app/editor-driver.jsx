@@ -22,10 +22,10 @@ export async function openEditor({ tier = 'free', items = [], beforeOpen } = {})
     AppState.currentState = 'active';
 
     render(<App {...phone.props} />);
-    await advanceTime(1);
+    await advanceSeconds(1);
     await beforeOpen?.(phone, draft);
     fireEvent.press(screen.getByText(draft.title));
-    await advanceTime();
+    await advanceSeconds();
 
     async function setAppState(appState) {
         AppState.currentState = appState;
@@ -35,20 +35,20 @@ export async function openEditor({ tier = 'free', items = [], beforeOpen } = {})
 
     async function pressHardwareBack() {
         act(() => [...backListeners].reverse().some((listener) => listener()));
-        await advanceTime();
+        await advanceSeconds();
     }
 
     async function setOnline(isOnline) {
         act(() => phone.device.setOnline(isOnline));
-        await advanceTime();
+        await advanceSeconds();
     }
 
     async function restartApp() {
         screen.unmount();
         render(<App {...phone.props} />);
-        await advanceTime(1);
+        await advanceSeconds(1);
         fireEvent.press(screen.getByText(draft.title));
-        await advanceTime();
+        await advanceSeconds();
     }
 
     const fetchRecord = () => phone.otherPhone.sendRequest('GET', `/records/${draft.id}`);
@@ -56,7 +56,7 @@ export async function openEditor({ tier = 'free', items = [], beforeOpen } = {})
 }
 
 /** Advances the fake timers by `seconds`, and then lets the effects that this triggered finish. */
-export async function advanceTime(seconds = 0) {
+export async function advanceSeconds(seconds = 0) {
     await act(() => jest.advanceTimersByTimeAsync(seconds * SECOND_MS));
     await act(() => jest.advanceTimersByTimeAsync(10));
 }
@@ -67,12 +67,12 @@ export function getButton(name) {
 
 export async function pressButton(name) {
     fireEvent.press(getButton(name));
-    await advanceTime();
+    await advanceSeconds();
 }
 
 export async function enterText(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
-    await advanceTime();
+    await advanceSeconds();
 }
 
 function collectListeners(nativeModule) {

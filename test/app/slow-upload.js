@@ -4,10 +4,6 @@ import { waitForDelay } from './headless-app.js';
 
 const PROGRESS_INTERVAL_MS = 30 * SECOND_MS;
 
-export function isUploadRequest({ method, url }) {
-    return method === 'PATCH' && url.includes('/uploads/');
-}
-
 /**
  * Forwards an upload `request` over `durationMs`, with progress events. The connection drops after `cutFraction` of
  * its body, or when the request is aborted. The server then keeps what arrived, and the result is null.

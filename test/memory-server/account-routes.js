@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { LIMITS } from '@waxmark/core';
+import { LIMITS, SIGN_IN_FAILED_MESSAGE } from '@waxmark/core';
 import { codeConfirmationSchema, forgotPasswordSchema, loginSchema, registrationSchema } from '@waxmark/core/inputs';
 
 import { parseInput, Refusal } from './refusal.js';
@@ -13,7 +13,7 @@ export const GOOGLE_TOKEN_PREFIX = 'google:';
 export const PROOF_PREFIX = 'purchase:';
 
 function refuseSignIn() {
-    throw new Refusal(401, 'sign-in-failed', 'Sign-in failed, try again');
+    throw new Refusal(401, 'sign-in-failed', SIGN_IN_FAILED_MESSAGE);
 }
 
 function sendCode(database, { email, displayName }) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { SECOND_MS } from '@waxmark/core';
+import { SECOND_MS, SIGN_IN_FAILED_MESSAGE } from '@waxmark/core';
 
 import { ACCOUNT_ROUTES, PUBLIC_ACCOUNT_ROUTES } from './account-routes.js';
 import { Database } from './database.js';
@@ -32,7 +32,7 @@ export function createMemoryServer({ origin = 'http://waxmark.test' } = {}) {
         const token = headers.authorization?.replace('Bearer ', '');
         const user = database.users.get(database.userIdsByToken.get(token));
         if (mode === 'refusing' || (!user && route in OWNER_ROUTES)) {
-            throw new Refusal(401, 'unauthorized', 'Sign-in failed, try again');
+            throw new Refusal(401, 'unauthorized', SIGN_IN_FAILED_MESSAGE);
         }
         const handleRoute = PUBLIC_ROUTES[route] ?? OWNER_ROUTES[route];
         if (!handleRoute) {

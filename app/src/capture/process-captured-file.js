@@ -3,7 +3,7 @@ import { removePhotoLocation } from './location/remove-photo-location.js';
 import { processStoredFile } from './stored-file.js';
 
 /**
- * Readies a stored file from the app's camera or recorder for hashing, and returns `{ mimeType, bytes }`. It can be
+ * Prepares a stored file from the app's camera or recorder for hashing, and returns `{ mimeType, bytes }`. It can be
  * repeated, and never deletes the file. A recording is left as it is: the app has no location permission, so its
  * recorder has no location to write.
  */

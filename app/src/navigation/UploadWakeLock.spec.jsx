@@ -1,5 +1,5 @@
-import { advanceTime, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
-import { isUploadRequest } from '@waxmark/test/app/slow-upload.js';
+import { advanceSeconds, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { isUploadRequest } from '@waxmark/test/app/request-matchers.js';
 
 let mockWakeLockCount = 0;
 
@@ -42,7 +42,7 @@ describe('the screen', () => {
         const phone = await queuePhoto();
 
         phone.network.setInterceptor(null);
-        await advanceTime(30);
+        await advanceSeconds(30);
 
         expect(isScreenKeptAwake()).toBe(false);
     });
@@ -60,7 +60,7 @@ describe('the screen', () => {
         const phone = await queuePhoto();
 
         await phone.setOnline(false);
-        await advanceTime(offlineMinutes * 60);
+        await advanceSeconds(offlineMinutes * 60);
 
         expect(isScreenKeptAwake()).toBe(expected);
     });
@@ -68,7 +68,7 @@ describe('the screen', () => {
     it('stays awake again when the connection returns', async () => {
         const phone = await queuePhoto();
         await phone.setOnline(false);
-        await advanceTime(11 * 60);
+        await advanceSeconds(11 * 60);
 
         await phone.setOnline(true);
 

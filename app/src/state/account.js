@@ -18,11 +18,11 @@ export async function connectAccount({ context, localAccount, token, onUserChang
 
     const api = createApi({ apiUrl, device, token, signal, onUnauthorized });
     const recordsCache = await openRecordsCache({ accountId, api, queryClient, storage, signal });
-    const shared = { api, device, draftStore, recordsCache, environmentStore };
-    const draftSync = createDraftSync(shared);
-    const recordChecks = createRecordChecks({ ...shared, draftSync, storage });
-    const queue = startUploadQueue({ ...shared, draftSync, recordChecks, signal });
-    const { publishDraft } = createPublishing({ ...shared, draftSync, recordChecks, queue, getTier });
+    const dependencies = { api, device, draftStore, recordsCache, environmentStore };
+    const draftSync = createDraftSync(dependencies);
+    const recordChecks = createRecordChecks({ ...dependencies, draftSync, storage });
+    const queue = startUploadQueue({ ...dependencies, draftSync, recordChecks, signal });
+    const { publishDraft } = createPublishing({ ...dependencies, draftSync, recordChecks, queue, getTier });
     const { submitPendingProof, ...billingActions } = createPurchases({ api, billing, storage, device, setUser });
 
     function setUser(user) {
@@ -86,7 +86,7 @@ export async function connectAccount({ context, localAccount, token, onUserChang
         refreshUser,
         requestTicket,
         draftActions: guardActions({ ...localAccount.draftActions, retryItem, publishDraft }, device.crashReports),
-        recordActions: guardActions(createRecordActions({ ...shared, recordChecks }), device.crashReports),
+        recordActions: guardActions(createRecordActions({ ...dependencies, recordChecks }), device.crashReports),
         billingActions: guardActions(billingActions, device.crashReports),
         disconnect: () => abortController.abort(),
     };

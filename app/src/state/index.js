@@ -1,5 +1,5 @@
 // Everything that screens use of the layers beneath them.
-export { LIVE_CAPTURE_OFFLINE_MESSAGE } from '../capture/ticket-keeper.js';
+export { LIVE_CAPTURE_OFFLINE_MESSAGE } from '../capture/ticket-pool.js';
 export {
     isReopenedByUpgrade,
     useBillingActions,

@@ -26,7 +26,7 @@ export function createLocalAccounts({ device, keyValueStore }) {
             draftStore,
             draftActions: actions,
 
-            // If the reply to an account deletion is lost, the next call gets a 401. This mark makes that 401 wipe
+            // If the reply to an account deletion is lost, the next call gets a 401. This flag makes that 401 wipe
             // the account's data where any other 401 keeps it.
             markDeletionRequested: () => storage.writeRows([[DELETION_ROW, true]]),
             clearDeletionRequest: () => storage.removeRows([DELETION_ROW]),

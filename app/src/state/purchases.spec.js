@@ -7,13 +7,13 @@ beforeEach(async () => {
     ({ phone, app } = await launchWithDraft());
 });
 
-test('a purchase gives Pro at once', async () => {
+it('a purchase gives Pro at once', async () => {
     expect(await app.actions.purchasePlan('monthly')).toBe('purchased');
 
     expect(app.getSession().user.tier).toBe('pro');
 });
 
-test('a purchase that the server refuses does not give Pro', async () => {
+it('a purchase that the server refuses does not give Pro', async () => {
     phone.billing.purchase.mockResolvedValue({ status: 'purchased', proof: 'forged' });
 
     await expect(app.actions.purchasePlan('monthly')).rejects.toMatchObject({ code: 'purchase-invalid' });
@@ -21,7 +21,7 @@ test('a purchase that the server refuses does not give Pro', async () => {
     expect(app.getSession().user.tier).toBe('free');
 });
 
-test('a purchase that did not reach the server gives Pro at the next launch', async () => {
+it('a purchase that did not reach the server gives Pro at the next launch', async () => {
     phone.server.setMode('offline');
     await expect(app.actions.purchasePlan('yearly')).rejects.toMatchObject({ code: 'purchase-unconfirmed' });
 
@@ -32,13 +32,13 @@ test('a purchase that did not reach the server gives Pro at the next launch', as
     expect(app.getSession().user.tier).toBe('pro');
 });
 
-test('restoring gives Pro for a subscription that the store has', async () => {
+it('restoring gives Pro for a subscription that the store has', async () => {
     await phone.billing.purchase('monthly');
 
     expect(await app.actions.restorePurchases()).toBe('restored');
     expect(app.getSession().user.tier).toBe('pro');
 });
 
-test('restoring says so when the store has nothing', async () => {
+it('restoring says so when the store has nothing', async () => {
     expect(await app.actions.restorePurchases()).toBe('nothing-to-restore');
 });

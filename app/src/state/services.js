@@ -14,7 +14,6 @@ export function createServices({ platform, keyValueStore }) {
         defaultOptions: {
             // A read fails at once when offline, so that its screen can say so. account.js repeats it on reconnection.
             queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: 0 },
-            mutations: { networkMode: 'always', gcTime: 0 },
         },
     });
     const session = createSession({ ...platform, keyValueStore, queryClient, environmentStore });

@@ -1,3 +1,4 @@
+import { SIGN_IN_FAILED_MESSAGE } from '@waxmark/core';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
@@ -7,7 +8,7 @@ import { createSavedSession } from '../storage/saved-session.js';
 import { connectAccount } from './account.js';
 import { createLocalAccounts } from './local-accounts.js';
 
-export const SIGN_IN_FAILED = { code: 'sign-in-failed', message: 'Sign-in failed, try again' };
+export const SIGN_IN_FAILED = { code: 'sign-in-failed', message: SIGN_IN_FAILED_MESSAGE };
 
 /** Owns who is signed in. `account` stays in the store after sign-out, for screens that have yet to unmount. */
 export function createSession(context) {
@@ -38,7 +39,7 @@ export function createSession(context) {
         account.refreshUser();
     }
 
-    /** Runs `transition(account)` unless the session of `token` has ended by the time that it is its turn. */
+    /** Runs `transition(account)` unless the session of `token` has ended by the time that the mutex is acquired. */
     function runIfSignedIn(token, transition) {
         return transitionMutex.runExclusive(async () => {
             const { status, account } = store.getState();

@@ -35,7 +35,7 @@ beforeEach(async () => {
     await app.attachFiles(recordId, [{}]);
 });
 
-test('the app opens offline, signed in and with its tier', async () => {
+it('the app opens offline, signed in and with its tier', async () => {
     app.stop();
 
     app = await launchApp(phone);
@@ -43,7 +43,7 @@ test('the app opens offline, signed in and with its tier', async () => {
     expect(app.getSession()).toMatchObject({ status: 'signed-in', user: { id: phone.user.id, tier: 'pro' } });
 });
 
-test('a 401 clears the token and returns to Sign-in with the message', async () => {
+it('a 401 clears the token and returns to Sign-in with the message', async () => {
     phone.server.revokeSessions();
 
     phone.device.setOnline(true);
@@ -53,7 +53,7 @@ test('a 401 clears the token and returns to Sign-in with the message', async () 
     expect(phone.device.state.token).toBeNull();
 });
 
-test('an upload parked by a 401 is sent when its account returns', async () => {
+it('an upload suspended by a 401 is sent when its account returns', async () => {
     phone.server.revokeSessions();
     phone.device.setOnline(true);
     await flushPromises();
@@ -63,7 +63,7 @@ test('an upload parked by a 401 is sent when its account returns', async () => {
     expect(getServerItems()).toMatchObject([{ uploadState: 'done' }]);
 });
 
-test('another account on the phone neither sees nor sends a parked draft', async () => {
+it('another account on the phone neither sees nor sends an unsent draft', async () => {
     await app.authActions.signOut();
     phone.device.setOnline(true);
 
@@ -74,7 +74,7 @@ test('another account on the phone neither sees nor sends a parked draft', async
     expect(phone.device.documentFiles.size).toBe(1);
 });
 
-test('signing out revokes the token', async () => {
+it('signing out revokes the token', async () => {
     const { token } = phone.device.state;
     phone.device.setOnline(true);
 
@@ -84,7 +84,7 @@ test('signing out revokes the token', async () => {
     expect(phone.server.database.userIdsByToken.has(token)).toBe(false);
 });
 
-test('a 401 lets a recording finish, and the recording is kept for its account', async () => {
+it('a 401 lets a recording finish, and the recording is kept for its account', async () => {
     phone.device.setOnline(true);
     const itemId = await app.startRecording(recordId, 'voice');
     await flushPromises();
@@ -101,7 +101,7 @@ test('a 401 lets a recording finish, and the recording is kept for its account',
     expect(getServerItems()[1]).toMatchObject({ origin: 'live', uploadState: 'done' });
 });
 
-test.each(['slow', 'offline', 'refusing'])('signing in to a server that is %s gives the same message', async (mode) => {
+it.each(['slow', 'offline', 'refusing'])('signing in to a server that is %s gives the same message', async (mode) => {
     await app.authActions.signOut();
     phone.device.setOnline(true);
     phone.server.setMode(mode);
@@ -112,7 +112,7 @@ test.each(['slow', 'offline', 'refusing'])('signing in to a server that is %s gi
 });
 
 describe('deleting the account', () => {
-    test('leaves nothing on the phone', async () => {
+    it('leaves nothing on the phone', async () => {
         phone.device.setOnline(true);
         phone.device.createCacheFile();
 
@@ -123,7 +123,7 @@ describe('deleting the account', () => {
         expect(phone.device.sharing.deleteDownloads).toHaveBeenCalled();
     });
 
-    test('leaves nothing on the phone when its reply is lost', async () => {
+    it('leaves nothing on the phone when its reply is lost', async () => {
         phone.device.setOnline(true);
         await flushPromises();
         phone.network.loseReplies(isAccountDeletion, 1);
@@ -134,7 +134,7 @@ describe('deleting the account', () => {
         expect(listStoredData()).toEqual([]);
     });
 
-    test('leaves nothing on the phone when its reply is lost and the user then signs out', async () => {
+    it('leaves nothing on the phone when its reply is lost and the user then signs out', async () => {
         phone.device.setOnline(true);
         await flushPromises();
         phone.network.loseReplies(isAccountDeletion, 1);
@@ -145,7 +145,7 @@ describe('deleting the account', () => {
         expect(listStoredData()).toEqual([]);
     });
 
-    test('keeps the drafts when it never reached the server and the user then signs out', async () => {
+    it('keeps the drafts when it never reached the server and the user then signs out', async () => {
         phone.server.setMode('offline');
         phone.device.setOnline(true);
         await flushPromises();
@@ -157,7 +157,7 @@ describe('deleting the account', () => {
         expect([app.getSession().status, phone.device.documentFiles.size]).toEqual(['signed-out', 1]);
     });
 
-    test('keeps the drafts when it fails offline, even after a later 401', async () => {
+    it('keeps the drafts when it fails offline, even after a later 401', async () => {
         await expect(app.authActions.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
 
         phone.server.revokeSessions();
@@ -167,7 +167,7 @@ describe('deleting the account', () => {
         expect([app.getSession().status, phone.device.documentFiles.size]).toEqual(['signed-out', 1]);
     });
 
-    test('keeps the drafts when the session had already ended', async () => {
+    it('keeps the drafts when the session had already ended', async () => {
         phone.device.setOnline(true);
         await flushPromises();
         phone.server.revokeSessions();
@@ -179,7 +179,7 @@ describe('deleting the account', () => {
     });
 });
 
-test('crash reports of a whole journey hold no slug, token, password, title, note or address', async () => {
+it('crash reports of a whole journey hold no slug, token, password, title, note or address', async () => {
     // Every distinct request fails once.
     const seenRequests = new Set();
     phone.network.setInterceptor((request, forward) => {
@@ -188,15 +188,15 @@ test('crash reports of a whole journey hold no slug, token, password, title, not
         seenRequests.add(key);
         return isRepeat ? forward(request) : null;
     });
-    const tryTwice = (action) => action().catch(action);
+    const retryOnce = (action) => action().catch(action);
     await app.authActions.signOut();
     phone.device.setOnline(true);
-    await tryTwice(signInAgain);
+    await retryOnce(signInAgain);
     await app.actions.addNote(recordId, 'Mould behind the sofa');
     await advanceTime(MINUTE_MS);
     const { slug } = await app.actions.publishDraft(recordId, { password: 'link-secret' });
-    await tryTwice(() => app.getAccount().api.listRecords({ q: 'Flat' }));
-    await tryTwice(() => app.actions.deleteRecord(recordId));
+    await retryOnce(() => app.getAccount().api.listRecords({ q: 'Flat' }));
+    await retryOnce(() => app.actions.deleteRecord(recordId));
 
     const { reportFailedCall, reportError } = phone.device.crashReports;
     const reports = inspect([reportFailedCall.mock.calls, reportError.mock.calls], {

@@ -20,7 +20,7 @@ export function useDialogs() {
  * React Native's Modal is not used: iOS drops a navigation that starts while a Modal is being dismissed.
  */
 export function DialogHost({ children }) {
-    // A queue, so that an alert about a background failure does not replace an open question.
+    // A queue, so that an alert about a background failure does not replace an open confirmation.
     const [requests, setRequests] = useState([]);
     const [activeRequest] = requests;
 

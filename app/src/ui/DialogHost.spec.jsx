@@ -5,7 +5,7 @@ import { BackHandler, Platform, Text } from 'react-native';
 
 import { DialogHost, useDialogs } from './DialogHost.jsx';
 
-const QUESTION = { title: 'Delete this record?', message: 'This can’t be undone.', confirmLabel: 'Delete record' };
+const DIALOG_PROPS = { title: 'Delete this record?', message: 'This can’t be undone.', confirmLabel: 'Delete record' };
 
 const Stack = createNativeStackNavigator();
 
@@ -31,7 +31,7 @@ function openConfirmation() {
     const dialogs = renderHook(useDialogs, { wrapper: HostedScreen }).result.current;
     let resultPromise;
     act(() => {
-        resultPromise = dialogs.showConfirmation(QUESTION);
+        resultPromise = dialogs.showConfirmation(DIALOG_PROPS);
     });
     return { dialogs, resultPromise };
 }

@@ -1,9 +1,6 @@
 import { Text as NativeText } from 'react-native';
 
-import { TEXT_VARIANTS, useColors } from './theme.js';
-
-// Titles start large, so they scale less than body text, as in the platforms' own type scales.
-const MAX_FONT_SCALES = { display: 1.4, title: 1.6 };
+import { MAX_FONT_SCALES, TEXT_VARIANTS, useColors } from './theme.js';
 
 /** `variant` is a key of TEXT_VARIANTS and `color` is the name of a theme colour. */
 export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...textProps }) {

@@ -38,6 +38,9 @@ export const TEXT_VARIANTS = {
     mono: { fontFamily: FONTS.mono, fontSize: 13, lineHeight: 19 },
 };
 
+// Titles start large, so they scale less than body text, as in the platforms' own type scales.
+export const MAX_FONT_SCALES = { display: 1.4, title: 1.6 };
+
 // One listener serves the whole app. useColorScheme would add one for every Text and Icon on screen.
 const useAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
 Appearance.addChangeListener(({ colorScheme }) => useAppearance.setState({ colorScheme }));

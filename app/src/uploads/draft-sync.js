@@ -5,7 +5,7 @@ import { createItemSync, hasUnsentChanges, STALE_DRAFT_CODES } from './item-sync
 import { createRecordSync } from './record-sync.js';
 
 /**
- * Returns the small calls that keep drafts in step with the server, as task lists and as functions to await.
+ * Returns the small calls that keep drafts in sync with the server, as task lists and as functions to await.
  * They run one at a time, so that a read of a record never overlaps a write to it. File bytes never hold the mutex.
  */
 export function createDraftSync({ api, draftStore, device, recordsCache }) {

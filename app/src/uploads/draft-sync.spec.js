@@ -26,7 +26,7 @@ beforeEach(async () => {
 describe('offline', () => {
     beforeEach(() => phone.device.setOnline(false));
 
-    test('a draft that was made and edited survives a restart, and syncs when the connection returns', async () => {
+    it('a draft that was made and edited survives a restart, and syncs when the connection returns', async () => {
         recordId = await app.createTitledDraft('Made offline');
         const editedId = await app.actions.addNote(recordId, 'First');
         const removedId = await app.actions.addNote(recordId, 'Second');
@@ -42,13 +42,13 @@ describe('offline', () => {
         expect(listTexts(getServerRecord().items)).toEqual(['photo', 'First, edited']);
     });
 
-    test('Publish says that it needs a connection', async () => {
+    it('Publish says that it needs a connection', async () => {
         await app.actions.addNote(recordId, 'First');
 
         await expect(app.actions.publishDraft(recordId)).rejects.toThrow('Publishing needs a connection.');
     });
 
-    test('a discarded draft leaves the phone at once, and the server when the connection returns', async () => {
+    it('a discarded draft leaves the phone at once, and the server when the connection returns', async () => {
         await app.actions.addNote(recordId, 'Private');
         await app.attachFiles(recordId, [{}]);
 
@@ -62,7 +62,7 @@ describe('offline', () => {
         expect([...phone.keyValueStore.rows].join()).not.toContain(recordId);
     });
 
-    test('a discard does not delete a record that another phone has published meanwhile', async () => {
+    it('a discard does not delete a record that another phone has published meanwhile', async () => {
         await app.actions.discardDraft(recordId);
         await phone.otherPhone.addItem(recordId, {});
         await phone.otherPhone.sendRequest('POST', `/records/${recordId}/publish`);
@@ -72,7 +72,7 @@ describe('offline', () => {
         expect(getServerRecord().status).toBe('published');
     });
 
-    test('leaving a draft that looks empty does not delete what another phone has added', async () => {
+    it('leaving a draft that looks empty does not delete what another phone has added', async () => {
         await app.actions.setTitle(recordId, '');
         await phone.otherPhone.addItem(recordId, {});
 
@@ -82,7 +82,7 @@ describe('offline', () => {
         expect(getServerRecord().items).toHaveLength(1);
     });
 
-    test('what was added to a draft that another phone has published moves to a new draft', async () => {
+    it('what was added to a draft that another phone has published moves to a new draft', async () => {
         await app.attachFiles(recordId, [{}]);
         await phone.otherPhone.addItem(recordId, { text: 'Sealed elsewhere' });
         await phone.otherPhone.sendRequest('POST', `/records/${recordId}/publish`);
@@ -95,7 +95,7 @@ describe('offline', () => {
         ]);
     });
 
-    test('items added on two phones are all kept', async () => {
+    it('items added on two phones are all kept', async () => {
         await app.actions.addNote(recordId, 'Here 1');
         await app.actions.addNote(recordId, 'Here 2');
         await phone.otherPhone.addItem(recordId, { text: 'There' });
@@ -107,7 +107,7 @@ describe('offline', () => {
     });
 });
 
-test('a draft made on another phone can be continued and published', async () => {
+it('a draft made on another phone can be continued and published', async () => {
     const { id } = await phone.otherPhone.createDraft();
 
     await app.getAccount().draftSync.refreshDraft(id);
@@ -118,7 +118,7 @@ test('a draft made on another phone can be continued and published', async () =>
     expect(await app.actions.publishDraft(id)).toMatchObject({ verdict: 'sealed' });
 });
 
-test('a title, an order and a note changed on another phone show after a restart', async () => {
+it('a title, an order and a note changed on another phone show after a restart', async () => {
     const itemIds = [await app.actions.addNote(recordId, 'First'), await app.actions.addNote(recordId, 'Second')];
     await flushPromises();
     await phone.otherPhone.sendRequest('PATCH', `/items/${itemIds[0]}`, { text: 'Edited' });
@@ -133,7 +133,7 @@ test('a title, an order and a note changed on another phone show after a restart
     expect(listTexts(app.listItems(recordId))).toEqual(['Second', 'Edited']);
 });
 
-test('a draft that the server has lost keeps its files, and Retry sends it again', async () => {
+it('a draft that the server has lost keeps its files, and Retry sends it again', async () => {
     await app.attachFiles(recordId, [{}]);
     await flushPromises();
     phone.server.database.records.clear();
@@ -147,7 +147,7 @@ test('a draft that the server has lost keeps its files, and Retry sends it again
     expect(getServerRecord()).toMatchObject({ title: 'Move-out, Flat 4B', items: [{ uploadState: 'done' }] });
 });
 
-test('a removed item stays removed when the request that created it arrives late', async () => {
+it('a removed item stays removed when the request that created it arrives late', async () => {
     phone.network.interceptMatching(isItemCreation, () => null);
     const itemId = await app.takePhoto(recordId);
     await flushPromises();
@@ -160,7 +160,7 @@ test('a removed item stays removed when the request that created it arrives late
     expect([app.listItems(recordId), getServerRecord().items]).toEqual([[], []]);
 });
 
-test('a photo that replaces a removed item in a full draft is not refused', async () => {
+it('a photo that replaces a removed item in a full draft is not refused', async () => {
     await app.attachFiles(recordId, Array(LIMITS.free.maxItems).fill({}));
     const ticket = await app.getAccount().requestTicket(recordId, 'photo');
     await flushPromises();
@@ -173,7 +173,7 @@ test('a photo that replaces a removed item in a full draft is not refused', asyn
     expect(app.listItems(recordId).at(-1)).toMatchObject({ status: 'done', origin: 'live' });
 });
 
-test('a note that is altered on its way to the server fails', async () => {
+it('a note that is altered on its way to the server fails', async () => {
     const alterText = (request, forward) => forward({ ...request, body: { ...request.body, text: 'Altered' } });
     phone.network.interceptMatching(({ body }) => body?.text, alterText);
 
@@ -183,7 +183,7 @@ test('a note that is altered on its way to the server fails', async () => {
     expect(app.listItems(recordId)).toMatchObject([{ text: 'Original', status: 'failed', canRetry: true }]);
 });
 
-test('a draft discarded while its title is being sent is deleted once a failing server recovers', async () => {
+it('a draft discarded while its title is being sent is deleted once a failing server recovers', async () => {
     phone.network.setInterceptor(async (request, forward) => {
         if (request.method !== 'PATCH') {
             return { status: 500, headers: {}, body: '' };

@@ -12,7 +12,7 @@ const MAX_CHUNK_BYTES = 64 * MEGABYTE;
 
 export const VERIFICATION_PENDING = { code: 'verification-pending', message: 'The server is checking the file.' };
 
-/** Returns the tasks that send files by tus. A task sends one chunk, so a new photo overtakes a long video. */
+/** Returns the tasks that send files by tus. A task sends one chunk, so a new photo preempts a long video. */
 export function createFileUploader({ api, draftStore, draftSync, device, transfers, congestionGate }) {
     // `{ itemId, offset }` from the reply to the last chunk. Any other attempt asks the server for its offset.
     let continuation = null;
@@ -102,7 +102,7 @@ export function createFileUploader({ api, draftStore, draftSync, device, transfe
                 transfers.removeTransfer(item.id);
                 return;
             }
-            // The reply to a HEAD has no body, so its status is all that tells of a change made on another phone.
+            // The reply to a HEAD has no body, so its status is the only indication of a change made on another phone.
             if (error.status === 404 || error.status === 409) {
                 await draftSync.refreshDraft(item.recordId);
             }

@@ -2,7 +2,7 @@ import { ignoreNotFound } from '../network/request-error.js';
 import { buildDraft, isDraftEditable, isItemOnServer } from '../state/drafts/draft-model.js';
 import { mergeMissingRecord, mergePublishedRecord, mergeServerDraft } from '../state/drafts/merge-server-record.js';
 
-/** Returns the calls that keep a draft's record in step with the server. Each is safe to repeat. */
+/** Returns the calls that keep a draft's record in sync with the server. Each is safe to repeat. */
 export function createRecordSync({ api, draftStore, device, recordsCache }) {
     function acknowledgeTitle(recordId, serverTitle) {
         const draft = draftStore.getDraft(recordId);

@@ -4,10 +4,10 @@ const INITIAL_BACKOFF_MS = SECOND_MS;
 
 /**
  * Runs tasks one at a time for as long as `listTasks` returns any. A task is `{ key, run }`, and the list is derived
- * from state in order of priority, so there is no separate queue to persist or to get out of step.
+ * from state in order of priority, so there is no separate queue to persist or to keep in sync.
  *
  * After a failure the loop waits with exponential backoff, up to `maxBackoffMs`. A task that fails for any reason but
- * an unreachable server goes behind the others, so that it cannot block them.
+ * an unreachable server gets a lower priority than the others, so that it cannot block them.
  */
 export function createTaskLoop({ listTasks, isEnabled, maxBackoffMs, onSuccess, onError }) {
     const failureCounts = new Map();
@@ -47,7 +47,7 @@ export function createTaskLoop({ listTasks, isEnabled, maxBackoffMs, onSuccess, 
     function startBackoff({ retryAfterMs = 0 }) {
         const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** consecutiveFailureCount, maxBackoffMs);
         consecutiveFailureCount += 1;
-        // Jitter keeps phones from retrying in step after an outage of the server.
+        // Jitter keeps phones from retrying simultaneously after an outage of the server.
         const jitteredMs = backoffMs * (0.5 + Math.random() / 2);
         backoffTimer = setTimeout(endBackoff, Math.max(jitteredMs, retryAfterMs));
     }

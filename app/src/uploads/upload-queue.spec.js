@@ -1,6 +1,7 @@
 import { describeDurationLimit, describeSizeLimit, MEGABYTE, MINUTE_MS, SECOND_MS } from '@waxmark/core';
 import { advanceTime, flushPromises, launchApp, launchWithDraft, runUntil } from '@waxmark/test/app/headless-app.js';
-import { forwardUploadSlowly, isUploadRequest } from '@waxmark/test/app/slow-upload.js';
+import { isUploadRequest } from '@waxmark/test/app/request-matchers.js';
+import { forwardUploadSlowly } from '@waxmark/test/app/slow-upload.js';
 
 let phone;
 let app;
@@ -9,7 +10,7 @@ let recordId;
 const getItem = (index = 0) => app.listItems(recordId)[index];
 const listUploadLengths = () => phone.network.requests.filter(isUploadRequest).map(({ body }) => body.length);
 const waitUntilDone = () => runUntil(() => app.listItems(recordId).every((item) => item.status === 'done'));
-const hangForever = () => new Promise(() => {});
+const stallRequest = () => new Promise(() => {});
 
 async function recordVoice(fileOptions) {
     await app.finishRecording(await app.startRecording(recordId, 'voice'), { kind: 'voice', ...fileOptions });
@@ -21,7 +22,7 @@ describe('with Pro', () => {
         ({ phone, app, recordId } = await launchWithDraft({ tier: 'pro' }));
     });
 
-    test('an upload cut at 90% sends only the rest, also after a restart', async () => {
+    it('an upload cut at 90% sends only the rest, also after a restart', async () => {
         phone.network.interceptMatching(isUploadRequest, (request, forward) =>
             forwardUploadSlowly(request, forward, { durationMs: SECOND_MS, cutFraction: 0.9 }),
         );
@@ -36,14 +37,14 @@ describe('with Pro', () => {
         expect(listUploadLengths()).toEqual([10 * MEGABYTE, MEGABYTE]);
     });
 
-    test('no request carries more than 64 MB', async () => {
+    it('no request carries more than 64 MB', async () => {
         await app.attachFiles(recordId, [{ kind: 'video', bytes: 180 * MEGABYTE }]);
         await waitUntilDone();
 
         expect(listUploadLengths().map((length) => length / MEGABYTE)).toEqual([16, 32, 64, 64, 4]);
     });
 
-    test('a video gets through a proxy that refuses requests over 1 MB', async () => {
+    it('a video gets through a proxy that refuses requests over 1 MB', async () => {
         const isOversized = (request) => isUploadRequest(request) && request.body.length > MEGABYTE;
         phone.network.interceptMatching(isOversized, () => ({ status: 413, headers: {}, body: '' }));
 
@@ -53,8 +54,8 @@ describe('with Pro', () => {
         expect(getItem().status).toBe('done');
     });
 
-    test('a photo is confirmed as live while a video’s upload is still in flight', async () => {
-        phone.network.interceptMatching(isUploadRequest, hangForever);
+    it('a photo is confirmed as live while a video’s upload is still in flight', async () => {
+        phone.network.interceptMatching(isUploadRequest, stallRequest);
         await app.attachFiles(recordId, [{ kind: 'video' }]);
         await flushPromises();
 
@@ -64,8 +65,8 @@ describe('with Pro', () => {
         expect(app.listItems(recordId)).toMatchObject([{ status: 'uploading' }, { status: 'waiting', origin: 'live' }]);
     });
 
-    test('an upload that stalls is started again', async () => {
-        phone.network.interceptMatching(isUploadRequest, hangForever);
+    it('an upload that stalls is started again', async () => {
+        phone.network.interceptMatching(isUploadRequest, stallRequest);
         await app.takePhoto(recordId);
         await flushPromises();
         phone.network.setInterceptor(null);
@@ -75,7 +76,7 @@ describe('with Pro', () => {
         expect(getItem().status).toBe('done');
     });
 
-    test('a slow upload that makes progress is not interrupted', async () => {
+    it('a slow upload that makes progress is not interrupted', async () => {
         phone.network.interceptMatching(isUploadRequest, (request, forward) =>
             forwardUploadSlowly(request, forward, { durationMs: 8 * MINUTE_MS }),
         );
@@ -86,8 +87,8 @@ describe('with Pro', () => {
         expect(listUploadLengths()).toHaveLength(1);
     });
 
-    test('removing an item cancels its upload', async () => {
-        phone.network.interceptMatching(isUploadRequest, hangForever);
+    it('removing an item cancels its upload', async () => {
+        phone.network.interceptMatching(isUploadRequest, stallRequest);
         const itemId = await app.takePhoto(recordId);
         await flushPromises();
 
@@ -96,7 +97,7 @@ describe('with Pro', () => {
         expect(phone.network.requests.find(isUploadRequest).signal.aborted).toBe(true);
     });
 
-    test('a full 10-minute recording stays live', async () => {
+    it('a full 10-minute recording stays live', async () => {
         const itemId = await app.startRecording(recordId, 'video');
         await advanceTime(10 * MINUTE_MS + 5 * SECOND_MS);
         expect(getItem()).toMatchObject({ status: 'recording', origin: 'pending' });
@@ -113,7 +114,7 @@ describe('on Free', () => {
         ({ phone, app, recordId } = await launchWithDraft());
     });
 
-    test('attempts back off to one every 15 to 30 seconds', async () => {
+    it('attempts back off to one every 15 to 30 seconds', async () => {
         phone.network.interceptMatching(isUploadRequest, () => null);
         await app.takePhoto(recordId);
 
@@ -123,7 +124,7 @@ describe('on Free', () => {
         expect(listUploadLengths().length).toBeLessThan(47);
     });
 
-    test('the server’s Retry-After is respected', async () => {
+    it('the server’s Retry-After is respected', async () => {
         const overloadedReply = { status: 503, headers: { 'retry-after': '120' }, body: '' };
         phone.network.interceptMatching(isUploadRequest, () => overloadedReply);
         await app.takePhoto(recordId);
@@ -133,7 +134,7 @@ describe('on Free', () => {
         expect(listUploadLengths()).toHaveLength(1);
     });
 
-    test('Retry on an interrupted upload does not wait for the backoff', async () => {
+    it('Retry on an interrupted upload does not wait for the backoff', async () => {
         phone.network.interceptMatching(isUploadRequest, () => null);
         const itemId = await app.takePhoto(recordId);
         await advanceTime(2 * MINUTE_MS);
@@ -146,7 +147,7 @@ describe('on Free', () => {
         expect(getItem().status).toBe('done');
     });
 
-    test('an item that the server keeps failing on does not hold up the others', async () => {
+    it('an item that the server keeps failing on does not hold up the others', async () => {
         const isFirstItemUpload = (request) => isUploadRequest(request) && request.url.endsWith(getItem().id);
         phone.network.interceptMatching(isFirstItemUpload, () => ({ status: 500, headers: {}, body: '' }));
 
@@ -156,7 +157,7 @@ describe('on Free', () => {
         expect(app.listItems(recordId)).toMatchObject([{ status: 'waiting' }, { status: 'done' }]);
     });
 
-    test('a photo has no label until the server has confirmed its time', async () => {
+    it('a photo has no label until the server has confirmed its time', async () => {
         const ticket = await app.getAccount().requestTicket(recordId, 'photo');
         phone.server.setMode('offline');
 
@@ -166,7 +167,7 @@ describe('on Free', () => {
         expect(getItem()).toMatchObject({ origin: 'pending', serverCapturedAt: null });
     });
 
-    test('a photo claimed too late is Attached, with a warning on the item and for publishing', async () => {
+    it('a photo claimed too late is Attached, with a warning on the item and for publishing', async () => {
         const ticket = await app.getAccount().requestTicket(recordId, 'photo');
         phone.server.advanceClock(11 * MINUTE_MS);
 
@@ -178,7 +179,7 @@ describe('on Free', () => {
         expect(app.getReadiness(recordId).downgrades).toMatchObject([{ position: 0, message }]);
     });
 
-    test('bytes changed on the way fail the item and block publishing until Retry', async () => {
+    it('bytes changed on the way fail the item and block publishing until Retry', async () => {
         phone.network.interceptMatching(isUploadRequest, (request, forward) =>
             forward({ ...request, body: Buffer.alloc(request.body.length) }),
         );
@@ -193,7 +194,7 @@ describe('on Free', () => {
         expect(getItem()).toMatchObject({ status: 'done', origin: 'live' });
     });
 
-    test.each([
+    it.each([
         ['size', { bytes: 16 * MEGABYTE }, describeSizeLimit('free')],
         ['duration', { durationSec: 90 }, describeDurationLimit('voice', 'free')],
     ])('a recording over the %s limit names the limit, and is kept', async (limitName, fileOptions, statusMessage) => {
@@ -203,7 +204,7 @@ describe('on Free', () => {
         expect(phone.device.documentFiles.size).toBe(1);
     });
 
-    test('an item whose file has vanished fails, and says what to do', async () => {
+    it('an item whose file has vanished fails, and says what to do', async () => {
         phone.device.setOnline(false);
         await app.attachFiles(recordId, [{}]);
 

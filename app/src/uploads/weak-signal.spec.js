@@ -1,8 +1,9 @@
 import { MEGABYTE, MINUTE_MS, SECOND_MS } from '@waxmark/core';
 import { advanceTime, flushPromises, launchWithDraft, waitForDelay } from '@waxmark/test/app/headless-app.js';
-import { forwardUploadSlowly, isUploadRequest } from '@waxmark/test/app/slow-upload.js';
+import { isUploadRequest } from '@waxmark/test/app/request-matchers.js';
+import { forwardUploadSlowly } from '@waxmark/test/app/slow-upload.js';
 
-import { createTicketKeeper } from '../capture/ticket-keeper.js';
+import { createTicketPool } from '../capture/ticket-pool.js';
 
 // 256 KB in the modem's buffer, on an uplink of 100 kbit/s.
 const CONGESTED_DELAY_MS = 20 * SECOND_MS;
@@ -37,9 +38,9 @@ function requestTicket() {
 }
 
 function openCamera() {
-    const keeper = createTicketKeeper({ requestTicket, environmentStore: app.environmentStore });
-    keeper.setReserveCount(3);
-    return { statusStore: keeper.store, closeCamera: keeper.start() };
+    const pool = createTicketPool({ requestTicket, environmentStore: app.environmentStore });
+    pool.setReserveCount(3);
+    return { statusStore: pool.store, closeCamera: pool.start() };
 }
 
 beforeEach(async () => {
@@ -47,7 +48,7 @@ beforeEach(async () => {
 });
 
 describe('when an upload congests the uplink', () => {
-    test('photos that were just taken keep their label', async () => {
+    it('photos that were just taken keep their label', async () => {
         const tickets = await Promise.all([requestTicket(), requestTicket(), requestTicket()]);
         await startSlowUpload(CONGESTED_DELAY_MS);
 
@@ -59,7 +60,7 @@ describe('when an upload congests the uplink', () => {
         expect(app.listItems(recordId).map((item) => item.origin)).toEqual(['attached', 'live', 'live', 'live']);
     });
 
-    test('the camera becomes ready, and stays ready', async () => {
+    it('the camera becomes ready, and stays ready', async () => {
         await startSlowUpload(CONGESTED_DELAY_MS);
         const { statusStore } = openCamera();
         await advanceTime(10 * SECOND_MS);
@@ -71,7 +72,7 @@ describe('when an upload congests the uplink', () => {
         expect([...statuses]).toEqual(['ready']);
     });
 
-    test('the paused upload shows as waiting, not as interrupted', async () => {
+    it('the paused upload shows as waiting, not as interrupted', async () => {
         await startSlowUpload(CONGESTED_DELAY_MS);
 
         openCamera();
@@ -80,7 +81,7 @@ describe('when an upload congests the uplink', () => {
         expect(app.listItems(recordId)).toMatchObject([{ status: 'waiting', canRetry: false }]);
     });
 
-    test('the upload finishes after the camera closes', async () => {
+    it('the upload finishes after the camera closes', async () => {
         await startSlowUpload(CONGESTED_DELAY_MS);
         const { closeCamera } = openCamera();
         await advanceTime(MINUTE_MS);
@@ -92,7 +93,7 @@ describe('when an upload congests the uplink', () => {
     });
 });
 
-test('an upload that leaves room for tickets is not paused by the camera', async () => {
+it('an upload that leaves room for tickets is not paused by the camera', async () => {
     await startSlowUpload(SECOND_MS);
 
     openCamera();

@@ -1,7 +1,8 @@
 import { SECOND_MS } from '@waxmark/core';
 
 import { waitForDelay } from '../headless-app.js';
-import { forwardUploadSlowly, isUploadRequest } from '../slow-upload.js';
+import { isUploadRequest } from '../request-matchers.js';
+import { forwardUploadSlowly } from '../slow-upload.js';
 
 /** At this speed, a simulated video of 100 KB takes longer than a ticket lasts. */
 const UPLOAD_BYTES_PER_SECOND = 128;

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 import { nativeState } from '@waxmark/test/app/native-mocks/native-state.js';
 import { useKeepAwake } from 'expo-keep-awake';
 
@@ -36,7 +36,7 @@ describe('the photo camera', () => {
 
         await phone.pressHardwareBack();
         expect(getCameraView()).toBeOnTheScreen();
-        await advanceTime(3);
+        await advanceSeconds(3);
 
         expect(getButton(/^Item 1, Photo, CAPTURED LIVE/)).toBeOnTheScreen();
     });
@@ -108,7 +108,7 @@ describe('the photo camera', () => {
 
         nativeState.grantedPermissions.add('camera');
         await phone.setAppState('active');
-        await advanceTime();
+        await advanceSeconds();
 
         expect(getButton('Take photo')).toBeEnabled();
     });

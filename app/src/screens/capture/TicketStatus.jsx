@@ -10,7 +10,7 @@ const APPEARANCES = {
     offline: { icon: faTriangleExclamation, label: 'No connection' },
 };
 
-/** Shows whether a capture ticket is in hand. `status` comes from useCaptureTicket. */
+/** Shows whether a capture ticket is available. `status` comes from useCaptureTicket. */
 export function TicketStatus({ status, isOnCamera }) {
     return <StatusPill {...APPEARANCES[status]} isOnCamera={isOnCamera} />;
 }

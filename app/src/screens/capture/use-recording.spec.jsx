@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { LIMITS } from '@waxmark/core';
-import { advanceTime, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 import { nativeState } from '@waxmark/test/app/native-mocks/native-state.js';
 
 import { videoRecorder } from '../../device/video-recorder.js';
@@ -16,7 +16,7 @@ async function startRecording(buttonName, { tier = 'pro' } = {}) {
 }
 
 async function fetchItems(phone) {
-    await advanceTime(1);
+    await advanceSeconds(1);
     return (await phone.fetchRecord()).items;
 }
 
@@ -35,7 +35,7 @@ describe.each([
     it('stops by itself after 10 minutes on Pro, and stays live', async () => {
         const phone = await startRecording(buttonName);
 
-        await advanceTime(630);
+        await advanceSeconds(630);
 
         expect(screen.getByRole('alert')).toHaveTextContent(/limit of 10 minutes/);
         expect(await fetchItems(phone)).toMatchObject([buildLiveItem(600)]);
@@ -43,10 +43,10 @@ describe.each([
 
     it('keeps what it has when a call interrupts it', async () => {
         const phone = await startRecording(buttonName);
-        await advanceTime(12);
+        await advanceSeconds(12);
 
         nativeState[nativeKey].interruptByCall();
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(screen.getByRole('alert')).toHaveTextContent(/was interrupted/);
         expect(await fetchItems(phone)).toMatchObject([buildLiveItem(12)]);
@@ -54,7 +54,7 @@ describe.each([
 
     it('moves its file out of the cache as soon as the app goes to the background', async () => {
         const phone = await startRecording(buttonName);
-        await advanceTime(12);
+        await advanceSeconds(12);
 
         await phone.setAppState('background');
 
@@ -65,7 +65,7 @@ describe.each([
 
     it('keeps what it has when the back button closes the screen', async () => {
         const phone = await startRecording(buttonName);
-        await advanceTime(12);
+        await advanceSeconds(12);
 
         await phone.pressHardwareBack();
 
@@ -78,10 +78,10 @@ describe.each([
         await pressButton(buttonName);
         phone.server.revokeSessions();
         await pressButton('Start recording');
-        await advanceTime(12);
+        await advanceSeconds(12);
 
         await pressButton('Stop recording');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(getButton('Sign in')).toBeOnTheScreen();
         expect(phone.device.documentFiles.size).toBe(1);
@@ -91,7 +91,7 @@ describe.each([
         const phone = await startRecording(buttonName);
 
         await phone.setOnline(false);
-        await advanceTime(30);
+        await advanceSeconds(30);
         await pressButton('Stop recording');
         await phone.setOnline(true);
 
@@ -103,7 +103,7 @@ describe('the voice recorder', () => {
     it('counts down to the limit of the Free plan', async () => {
         await startRecording('Voice', { tier: 'free' });
 
-        await advanceTime(18.3);
+        await advanceSeconds(18.3);
 
         expect(screen.getByRole('timer')).toHaveTextContent('0:42left of 1:00');
     });
@@ -111,7 +111,7 @@ describe('the voice recorder', () => {
     it('stops at exactly 60 seconds on Free', async () => {
         const phone = await startRecording('Voice', { tier: 'free' });
 
-        await advanceTime(90);
+        await advanceSeconds(90);
 
         expect(nativeState.audioRecorder.durationSec).toBe(60);
         expect(await fetchItems(phone)).toMatchObject([{ durationSec: 60, uploadState: 'done' }]);
@@ -120,7 +120,7 @@ describe('the voice recorder', () => {
     it('shows the microphone’s level', async () => {
         await startRecording('Voice');
 
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(screen.getByLabelText('Microphone level')).toHaveAccessibilityValue({ now: 80 });
     });
@@ -150,7 +150,7 @@ describe('the video camera', () => {
         nativeState.camera.stopRecording.mockImplementationOnce(() => {});
 
         await pressButton('Stop recording');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(getButton('Start recording')).toBeEnabled();
     });

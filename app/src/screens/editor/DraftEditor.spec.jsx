@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
-import { isUploadRequest } from '@waxmark/test/app/slow-upload.js';
+import { advanceSeconds, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { isUploadRequest } from '@waxmark/test/app/request-matchers.js';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { ItemRow } from '../../ui/items/ItemRow.jsx';
@@ -30,7 +30,7 @@ async function mountAllRows(rowCount) {
     fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 20_000 } } });
     fireEvent(list, 'contentSizeChange', 390, 10_000);
     for (let batchCount = 0; batchCount < rowCount / 5; batchCount += 1) {
-        await advanceTime(0.1);
+        await advanceSeconds(0.1);
     }
 }
 
@@ -93,7 +93,7 @@ describe('the title', () => {
         const phone = await openEditor();
 
         await enterText('Title', 'Flat 4B\r\nKitchen');
-        await advanceTime(5);
+        await advanceSeconds(5);
 
         expect((await phone.fetchRecord()).title).toBe('Flat 4B Kitchen');
     });
@@ -121,7 +121,7 @@ describe('attaching', () => {
         const phone = await openEditor();
         phone.network.setInterceptor((request, forward) => (isUploadRequest(request) ? null : forward(request)));
         await attachPhoto(phone);
-        await advanceTime(20);
+        await advanceSeconds(20);
         phone.network.setInterceptor(null);
 
         await pressButton('Retry');

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 
 describe('a draft that another phone made', () => {
     it('says why it could not be loaded, and opens on Try again', async () => {
         const phone = await openEditor({ beforeOpen: ({ network }) => network.setInterceptor(() => null) });
-        await advanceTime(30);
+        await advanceSeconds(30);
         expect(screen.getByText(/connection/)).toBeOnTheScreen();
         phone.network.setInterceptor(null);
 
@@ -20,7 +20,7 @@ describe('a draft that another phone made', () => {
         });
 
         await pressButton('View record');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect(getButton('Share')).toBeOnTheScreen();
     });

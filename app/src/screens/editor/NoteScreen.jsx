@@ -37,12 +37,12 @@ export function NoteScreen({ navigation, route }) {
         setUnsavedNote(recordId, hasUnsavedText ? { itemId, text: typedText } : null);
     }, [setUnsavedNote, recordId, itemId, hasUnsavedText, typedText]);
 
-    const discardQuestion = {
+    const discardDialogProps = {
         title: note ? 'Discard your changes?' : 'Discard this note?',
         message: 'What you typed hasn’t been saved.',
         confirmLabel: 'Discard',
     };
-    useUnsavedTextGuard(hasUnsavedText, discardQuestion, () => setUnsavedNote(recordId, null));
+    useUnsavedTextGuard(hasUnsavedText, discardDialogProps, () => setUnsavedNote(recordId, null));
 
     useEffect(() => {
         if (isSubmitSuccessful) {

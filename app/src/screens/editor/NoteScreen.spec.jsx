@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 
 async function typeNote(text) {
     const phone = await openEditor();
@@ -14,7 +14,7 @@ describe('the Note screen', () => {
         const phone = await typeNote(text);
 
         await pressButton('Save note');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect((await phone.fetchRecord()).items).toMatchObject([{ text }]);
         expect(getButton('Publish')).toBeEnabled();
@@ -27,7 +27,7 @@ describe('the Note screen', () => {
 
         await enterText('Note', 'Meter: 48231');
         await pressButton('Save note');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect((await phone.fetchRecord()).items).toMatchObject([{ text: 'Meter: 48231' }]);
     });
@@ -95,7 +95,7 @@ describe('after the app is killed', () => {
         await phone.restartApp();
 
         await pressButton('Save note');
-        await advanceTime(1);
+        await advanceSeconds(1);
 
         expect((await phone.fetchRecord()).items).toMatchObject([{ text: 'Meter: 48231' }]);
     });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { Text } from '../../ui/Text.jsx';
-import { createThemedStyles, SHAPE, TEXT_VARIANTS, useColors } from '../../ui/theme.js';
+import { createThemedStyles, MAX_FONT_SCALES, SHAPE, TEXT_VARIANTS, useColors } from '../../ui/theme.js';
 import { useAnnouncement } from '../../ui/use-announcement.js';
 
 const COUNTER_THRESHOLD = 60;
@@ -29,7 +29,7 @@ export function TitleField({ value, error, ...inputProps }) {
                 scrollEnabled={false}
                 submitBehavior="blurAndSubmit"
                 enterKeyHint="done"
-                maxFontSizeMultiplier={1.6}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.title}
                 style={[styles.input, isFocused && styles.focused, Boolean(error) && styles.invalid]}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
@@ -61,8 +61,6 @@ const useStyles = createThemedStyles((colors) => ({
         borderBottomWidth: 1,
         borderBottomColor: colors.outline,
         color: colors.text,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
     focused: { borderBottomColor: colors.brand, boxShadow: `0 1px 0 ${colors.brand}` },
     invalid: { borderBottomColor: colors.error, boxShadow: `0 1px 0 ${colors.error}` },

@@ -34,7 +34,7 @@ export function useItemActions({ id: recordId, itemIds }) {
         }
 
         async function confirmRemoval(item) {
-            if (await showConfirmation(buildRemovalQuestion(item))) {
+            if (await showConfirmation(buildRemovalDialogProps(item))) {
                 await removeItem(item.id).catch(showFailure);
             }
         }
@@ -76,7 +76,7 @@ function buildMenu(item, index, isLast) {
     };
 }
 
-function buildRemovalQuestion(item) {
+function buildRemovalDialogProps(item) {
     const isFromLibrary = item.kind !== 'note' && item.origin === 'attached' && !item.downgradeMessage;
     return {
         title: `Remove this ${KIND_NAMES[item.kind].toLowerCase()}?`,

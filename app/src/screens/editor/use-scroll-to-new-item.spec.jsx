@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { enterText, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 import { FlatList } from 'react-native';
 
-test('the Editor stays at a missing title when Publish asks for it right after an item was added', async () => {
+it('the Editor stays at a missing title when Publish asks for it right after an item was added', async () => {
     await openEditor();
     await enterText('Title', '');
     await pressButton('Note');

@@ -1,6 +1,6 @@
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp';
-import { formatBytes, formatUtcDateTime } from '@waxmark/core';
+import { describeAttachedTime, formatBytes, formatUtcDateTime } from '@waxmark/core';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -35,7 +35,7 @@ export function ItemDetails({ item }) {
             {item.origin === 'live' && <Text variant="mono">{describeCaptureTime(item)}</Text>}
             {item.origin === 'attached' && (
                 <Text variant="caption" color="secondaryText">
-                    No claim about when it was {item.kind === 'note' ? 'written' : 'made'}.
+                    {describeAttachedTime(item.kind)}.
                 </Text>
             )}
             {Boolean(item.downgradeMessage) && (

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, enterText, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { waitForDelay } from '@waxmark/test/app/headless-app.js';
+import { isCheckRequest, isPublishRequest } from '@waxmark/test/app/request-matchers.js';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
@@ -13,26 +15,19 @@ async function openSheet({ tier, isReduceMotionEnabled = false } = {}) {
     return phone;
 }
 
-/** Replaces the handling of the requests whose URL ends in `suffix` with `interceptor(forwardRequest)`. */
-function interceptCall(phone, suffix, interceptor) {
-    phone.network.setInterceptor((request, forward) =>
-        request.url.endsWith(suffix) ? interceptor(() => forward(request)) : forward(request),
-    );
-}
-
-async function switchOn(label) {
+async function enableSwitch(label) {
     fireEvent(screen.getByLabelText(label), 'valueChange', true);
-    await advanceTime();
+    await advanceSeconds();
 }
 
 async function sealTamperedRecord() {
     const phone = await openSheet();
-    interceptCall(phone, '/check', (forwardRequest) => {
+    phone.network.interceptMatching(isCheckRequest, (request, forward) => {
         phone.server.tamperWithItem(phone.recordId, 0);
-        return forwardRequest();
+        return forward(request);
     });
     await pressButton('Seal record');
-    await advanceTime(2);
+    await advanceSeconds(2);
 }
 
 describe('the Publish sheet', () => {
@@ -48,7 +43,7 @@ describe('the Publish sheet', () => {
         { password: 'x'.repeat(65), expected: 'The password can have up to 64 characters.' },
     ])('publishes nothing, and says: $expected', async ({ password, expected }) => {
         const phone = await openSheet({ tier: 'pro' });
-        await switchOn('Password');
+        await enableSwitch('Password');
         await enterText('Link password', password);
 
         await pressButton('Seal record');
@@ -59,7 +54,7 @@ describe('the Publish sheet', () => {
 
     it('leaves out the spaces and invisible marks around a pasted password', async () => {
         const phone = await openSheet({ tier: 'pro' });
-        await switchOn('Password');
+        await enableSwitch('Password');
         await enterText('Link password', '\u200E blue door ');
 
         await pressButton('Seal record');
@@ -78,9 +73,9 @@ describe('the Publish sheet', () => {
 
     it('refuses to seal a draft that another phone has changed', async () => {
         const phone = await openSheet();
-        interceptCall(phone, '/publish', async (forwardRequest) => {
+        phone.network.interceptMatching(isPublishRequest, async (request, forward) => {
             await phone.otherPhone.addItem(phone.recordId, { text: 'Added elsewhere' });
-            return forwardRequest();
+            return forward(request);
         });
 
         await pressButton('Seal record');
@@ -91,28 +86,28 @@ describe('the Publish sheet', () => {
 
     it('leads to the record if an earlier try published it with other options', async () => {
         const phone = await openSheet({ tier: 'pro' });
-        interceptCall(phone, '/publish', (forwardRequest) => forwardRequest().then(() => null));
+        phone.network.interceptMatching(isPublishRequest, (request, forward) => forward(request).then(() => null));
         await pressButton('Seal record');
         phone.network.setInterceptor(null);
-        await switchOn('Permanent link');
+        await enableSwitch('Permanent link');
 
         await pressButton('Seal record');
 
         expect(screen.getByRole('alert')).toHaveTextContent(/already published/);
         await pressButton('View record');
-        await advanceTime(1);
+        await advanceSeconds(1);
         expect(screen.getByText(/^Link expires/)).toBeOnTheScreen();
     });
 
     it('ignores the back button while sealing, so that the link is not missed', async () => {
         const phone = await openSheet();
-        interceptCall(phone, '/publish', (forwardRequest) =>
-            new Promise((resolve) => setTimeout(resolve, 3000)).then(forwardRequest),
+        phone.network.interceptMatching(isPublishRequest, (request, forward) =>
+            waitForDelay(3000).then(() => forward(request)),
         );
         await pressButton('Seal record');
 
         await phone.pressHardwareBack();
-        await advanceTime(4);
+        await advanceSeconds(4);
 
         expect(screen.getByText('SEALED')).toBeOnTheScreen();
     });
@@ -124,7 +119,7 @@ describe('the moment of sealing', () => {
 
         await pressButton('Seal record');
         expect(screen.getByTestId('seal-stamp')).toHaveStyle({ opacity: 0 });
-        await advanceTime(2);
+        await advanceSeconds(2);
 
         expect(notificationAsync.mock.calls).toEqual([['success']]);
     });
@@ -156,7 +151,7 @@ describe('the moment of sealing', () => {
 
     it('does not say SEALED if the link could not be checked', async () => {
         const phone = await openSheet();
-        interceptCall(phone, '/check', () => null);
+        phone.network.interceptMatching(isCheckRequest, () => null);
 
         await pressButton('Seal record');
 

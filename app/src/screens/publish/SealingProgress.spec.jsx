@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@waxmark/core';
-import { advanceTime, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 import { waitForDelay } from '@waxmark/test/app/headless-app.js';
+import { isPublishRequest } from '@waxmark/test/app/request-matchers.js';
 
 describe('sealing that takes over 30 seconds', () => {
     beforeEach(async () => {
         const phone = await openEditor({ items: [{ text: 'Keys left with the agent.' }] });
-        phone.network.interceptMatching(
-            (request) => request.url.endsWith('/publish'),
-            (request, forward) => waitForDelay(MINUTE_MS).then(() => forward(request)),
+        phone.network.interceptMatching(isPublishRequest, (request, forward) =>
+            waitForDelay(MINUTE_MS).then(() => forward(request)),
         );
         await pressButton('Publish');
         await pressButton('Seal record');
-        await advanceTime(30);
+        await advanceSeconds(30);
     });
 
     it('lets the user go back to the Editor', async () => {
@@ -25,7 +25,7 @@ describe('sealing that takes over 30 seconds', () => {
     it('still leads to the record once it has finished', async () => {
         await pressButton('Close');
 
-        await advanceTime(31);
+        await advanceSeconds(31);
 
         expect(getButton('View record')).toBeOnTheScreen();
     });

@@ -47,7 +47,7 @@ export function createDraftEditing({ draftStore, device, getTier }) {
             throw new AppError(violation);
         }
         const item = buildItem({ ...fields, id: device.createId(), recordId });
-        // The server appends in order of arrival, and this item may overtake one that is still unsent.
+        // The server appends in order of arrival, and this item may arrive before one that is still unsent.
         const hasUnsentOrder = draft.hasUnsentOrder || !draftStore.listItems(recordId).every(isItemOnServer);
         const itemIds = [...draft.itemIds, item.id];
         draftStore.applyChanges({ drafts: [{ ...draft, itemIds, hasUnsentOrder }], items: [item] });

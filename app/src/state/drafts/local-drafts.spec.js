@@ -1,5 +1,6 @@
 import { LIMITS, MEGABYTE, MINUTE_MS, TEXT_LIMITS } from '@waxmark/core';
 import { advanceTime, flushPromises, launchApp, launchWithDraft } from '@waxmark/test/app/headless-app.js';
+import { isUploadRequest } from '@waxmark/test/app/request-matchers.js';
 
 const STORAGE_FULL_MESSAGE = expect.stringContaining('This phone is out of storage.');
 
@@ -17,7 +18,7 @@ describe('on Free', () => {
         ({ phone, app, recordId } = await launchWithDraft());
     });
 
-    test('of several picked files, only the refused ones are left out, each with its reason', async () => {
+    it('of several picked files, only the refused ones are left out, each with its reason', async () => {
         const files = [{}, { kind: 'video' }, { content: Buffer.from('<svg/>') }, {}];
 
         const { refusals } = await app.attachFiles(recordId, files);
@@ -29,20 +30,20 @@ describe('on Free', () => {
         expect([app.listItems(recordId).length, phone.device.documentFiles.size]).toEqual([2, 2]);
     });
 
-    test('a file beyond the item limit is refused in words that name the limit', async () => {
+    it('a file beyond the item limit is refused in words that name the limit', async () => {
         const { refusals } = await app.attachFiles(recordId, Array(LIMITS.free.maxItems + 1).fill({}));
 
         expect(refusals).toMatchObject([{ assetIndex: 20, message: 'A record on your plan holds up to 20 items.' }]);
         expect(phone.device.cacheFiles.size).toBe(0);
     });
 
-    test('a title over the limit is refused, and the earlier title stays', async () => {
+    it('a title over the limit is refused, and the earlier title stays', async () => {
         await expect(app.actions.setTitle(recordId, 'x'.repeat(81))).rejects.toThrow('up to 80 characters');
 
         expect(app.getAccount().draftStore.getDraft(recordId).title).toBe('Move-out, Flat 4B');
     });
 
-    test('Publish names each thing that it waits for', async () => {
+    it('Publish names each thing that it waits for', async () => {
         const getReason = () => app.getReadiness(recordId).blocker?.message;
         await app.actions.setTitle(recordId, '');
         expect(getReason()).toBe('Add at least one item to publish.');
@@ -62,7 +63,7 @@ describe('with Pro', () => {
         ({ phone, app, recordId } = await launchWithDraft({ tier: 'pro' }));
     });
 
-    test('the largest possible draft of notes can be read back within Android’s row limit', async () => {
+    it('the largest possible draft of notes can be read back within Android’s row limit', async () => {
         phone.device.setOnline(false);
         for (let index = 0; index < LIMITS.pro.maxItems; index += 1) {
             await app.actions.addNote(recordId, '🔑'.repeat(TEXT_LIMITS.note.max));
@@ -73,7 +74,7 @@ describe('with Pro', () => {
         expect(app.listItems(recordId)).toHaveLength(LIMITS.pro.maxItems);
     });
 
-    test('after a downgrade, a draft with a video is kept and says what to remove', async () => {
+    it('after a downgrade, a draft with a video is kept and says what to remove', async () => {
         await app.attachFiles(recordId, [{}, { kind: 'video' }]);
         await flushPromises();
 
@@ -90,7 +91,7 @@ describe('with Pro', () => {
             phone.device.setDiskFull(true);
         });
 
-        test.each([
+        it.each([
             ['a note', () => app.actions.addNote(recordId, 'Keys')],
             ['a recording', () => app.startRecording(recordId, 'voice')],
             ['a draft', () => app.actions.createDraft()],
@@ -103,25 +104,22 @@ describe('with Pro', () => {
             expect(app.listItems(recordId)).toMatchObject([{ kind: 'photo', origin: 'live', status: 'done' }]);
         });
 
-        test('attaching gives a clear message and leaves no file behind', async () => {
+        it('attaching gives a clear message and leaves no file behind', async () => {
             const { refusals } = await app.attachFiles(recordId, [{}, { kind: 'video' }]);
 
             expect(refusals).toMatchObject([{ message: STORAGE_FULL_MESSAGE }, { message: STORAGE_FULL_MESSAGE }]);
             expect(phone.device.documentFiles.size).toBe(1);
         });
 
-        test('a photo that was already taken gives the message and still reaches the server', async () => {
+        it('a photo that was already taken gives the message and still reaches the server', async () => {
             await expect(app.takePhoto(recordId)).rejects.toMatchObject({ message: STORAGE_FULL_MESSAGE });
             await flushPromises();
 
             expect(app.listItems(recordId)[1]).toMatchObject({ origin: 'live', status: 'done' });
         });
 
-        test('a photo whose row was never saved is still uploaded after a restart', async () => {
-            phone.network.interceptMatching(
-                ({ url }) => url.includes('/uploads/'),
-                () => null,
-            );
+        it('a photo whose row was never saved is still uploaded after a restart', async () => {
+            phone.network.interceptMatching(isUploadRequest, () => null);
             await expect(app.takePhoto(recordId)).rejects.toMatchObject({ message: STORAGE_FULL_MESSAGE });
             await flushPromises();
 
@@ -131,7 +129,7 @@ describe('with Pro', () => {
             expect(app.listItems(recordId)[1]).toMatchObject({ origin: 'live', status: 'done' });
         });
 
-        test('a recording that filled the disk is kept across a restart', async () => {
+        it('a recording that filled the disk is kept across a restart', async () => {
             phone.device.setDiskFull(false);
             const itemId = await app.startRecording(recordId, 'video');
             await flushPromises();
@@ -148,12 +146,12 @@ describe('with Pro', () => {
             expect(app.listItems(recordId)[1]).toMatchObject({ origin: 'live', status: 'done' });
         });
 
-        test('publishing works, and frees the space', async () => {
+        it('publishing works, and frees the space', async () => {
             expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'sealed' });
             expect(phone.device.documentFiles.size).toBe(0);
         });
 
-        test('a long upload says why it waits, and continues once there is space', async () => {
+        it('a long upload says why it waits, and continues once there is space', async () => {
             phone.device.setDiskFull(false);
             phone.device.setOnline(false);
             await app.attachFiles(recordId, [{ kind: 'video', bytes: 17 * MEGABYTE }]);

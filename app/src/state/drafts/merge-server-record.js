@@ -1,5 +1,5 @@
 // Merges the server's copy of a record into the phone's. Unsent local edits win, and content that this phone holds is
-// never dropped on the server's word alone.
+// never dropped just because the server's copy lacks it.
 import { buildDraft, buildItem, buildReplyChanges, hasLocalContent, isItemOnServer } from './draft-model.js';
 import { REMOVED_ON_SERVER } from './failures.js';
 
@@ -71,10 +71,10 @@ export function mergePublishedRecord({ draft, items, sealedItems, publication, c
 function mergeItem(localItem, serverItem) {
     const { id, recordId, kind, text, contentHash, bytes } = serverItem;
     const item = localItem ?? buildItem({ id, recordId, kind, isFromOtherDevice: true });
-    const followsServer = item.isFromOtherDevice || (kind === 'note' && !item.hasUnsentContent);
+    const usesServerContent = item.isFromOtherDevice || (kind === 'note' && !item.hasUnsentContent);
     const mergedItem = {
         ...item,
-        ...(followsServer && { text, contentHash, bytes }),
+        ...(usesServerContent && { text, contentHash, bytes }),
         ...buildReplyChanges(item, serverItem),
     };
     // Keeping the identity of an unchanged item avoids a redraw and a row write.

@@ -9,7 +9,7 @@ export function selectPublishReadiness(state, { recordId, tier, isOnline }) {
     return {
         blocker: findBlocker({ title: state.drafts[recordId]?.title, items, tier, isOnline }),
         downgrades: items
-            .map((item, position) => ({ itemId: item.id, position, message: getDowngradeMessage(item) }))
+            .map((item, position) => ({ position, message: getDowngradeMessage(item) }))
             .filter(({ message }) => message !== null),
         itemCount: items.length,
         liveCount: items.filter((item) => getItemOrigin(item) === 'live').length,
@@ -23,8 +23,8 @@ function findBlocker({ title, items, tier, isOnline }) {
     const failedIndex = items.findIndex(isItemFailed);
     if (failedIndex >= 0) {
         const { failure, isFromOtherDevice } = items[failedIndex];
-        const remedy = failure?.canRetry === false || isFromOtherDevice ? 'Remove' : 'Retry or remove';
-        return { code: 'item-failed', message: `${remedy} item ${failedIndex + 1} to publish.` };
+        const actionText = failure?.canRetry === false || isFromOtherDevice ? 'Remove' : 'Retry or remove';
+        return { code: 'item-failed', message: `${actionText} item ${failedIndex + 1} to publish.` };
     }
     const violation = findDraftViolation(
         items.map((item) => item.server ?? item),
@@ -36,9 +36,9 @@ function findBlocker({ title, items, tier, isOnline }) {
     if (!isOnline) {
         return { code: 'offline', message: 'Publishing needs a connection.' };
     }
-    const foreignIndex = items.findIndex(isWaitingForOtherDevice);
-    if (foreignIndex >= 0) {
-        const message = `Item ${foreignIndex + 1} is still on another phone. Open the app there, or remove the item.`;
+    const remoteIndex = items.findIndex(isWaitingForOtherDevice);
+    if (remoteIndex >= 0) {
+        const message = `Item ${remoteIndex + 1} is still on another phone. Open the app there, or remove the item.`;
         return { code: 'uploads-incomplete', message };
     }
     const waitingCount = items.filter((item) => !isItemDone(item)).length;

@@ -2,38 +2,38 @@ import { MINUTE_MS } from '@waxmark/core';
 import { advanceTime, flushPromises, launchWithDraft } from '@waxmark/test/app/headless-app.js';
 import { startKillableApp } from '@waxmark/test/app/killable-app.js';
 
-async function launchAndSettle(phone) {
+async function launchAndSync(phone) {
     const app = startKillableApp(phone);
     await advanceTime(MINUTE_MS);
     return app;
 }
 
 /**
- * Runs `act` on a draft with one photo, once for each step at which the app can be killed during it and the sync that
- * follows. `check` gets the next launch, and `isConfirmed` if `act` had resolved before the kill.
+ * Runs `runAction` on a draft with one photo, once for each step at which the app can be killed during it and the
+ * sync that follows. `assertOutcome` gets the next launch, and `isConfirmed` if `runAction` resolved before the kill.
  */
-async function checkKillAtEveryStep(act, check) {
+async function checkKillAtEveryStep(runAction, assertOutcome) {
     for (let stepCount = 0, wasKilled = true; wasKilled; stepCount += 1) {
         const { phone, app: setupApp, recordId } = await launchWithDraft({ tier: 'pro' });
         await setupApp.takePhoto(recordId);
         await flushPromises();
         setupApp.stop();
 
-        const killedApp = await launchAndSettle(phone);
+        const killedApp = await launchAndSync(phone);
         killedApp.killAfterSteps(stepCount);
-        const isConfirmed = await killedApp.completeUnlessKilled(act(killedApp, recordId));
+        const isConfirmed = await killedApp.completeUnlessKilled(runAction(killedApp, recordId));
         await flushPromises();
         wasKilled = killedApp.isKilled();
         killedApp.kill();
 
         const fileCountAtKill = phone.device.documentFiles.size;
-        const app = await launchAndSettle(phone);
+        const app = await launchAndSync(phone);
         const serverRecord = phone.server.database.records.get(recordId);
-        await check({ phone, app, recordId, serverRecord, isConfirmed, fileCountAtKill });
+        await assertOutcome({ phone, app, recordId, serverRecord, isConfirmed, fileCountAtKill });
     }
 }
 
-test('a kill at any step after a photo has left the cache keeps it, live', () =>
+it('a kill at any step after a photo has left the cache keeps it, live', () =>
     checkKillAtEveryStep(
         (app, recordId) => app.takePhoto(recordId),
         ({ app, recordId, serverRecord, fileCountAtKill }) => {
@@ -44,7 +44,7 @@ test('a kill at any step after a photo has left the cache keeps it, live', () =>
         },
     ));
 
-test('a photo that the system purged from the cache after a kill is shown as gone', async () => {
+it('a photo that the system purged from the cache after a kill is shown as gone', async () => {
     const { phone, app, recordId } = await launchWithDraft();
     jest.spyOn(phone.device.files, 'adoptFile').mockReturnValueOnce(new Promise(() => {}));
     app.takePhoto(recordId);
@@ -52,12 +52,12 @@ test('a photo that the system purged from the cache after a kill is shown as gon
     app.stop();
     phone.device.cacheFiles.clear();
 
-    const [item] = (await launchAndSettle(phone)).listItems(recordId);
+    const [item] = (await launchAndSync(phone)).listItems(recordId);
 
     expect(item).toMatchObject({ canRetry: false, statusMessage: expect.stringContaining('no longer on the phone') });
 });
 
-test('a kill at any step of a recording keeps it live, or shows it as failed and removable', () =>
+it('a kill at any step of a recording keeps it live, or shows it as failed and removable', () =>
     checkKillAtEveryStep(
         async (app, recordId) => app.finishRecording(await app.startRecording(recordId, 'video'), { kind: 'video' }),
         async ({ app, recordId, fileCountAtKill }) => {
@@ -72,7 +72,7 @@ test('a kill at any step of a recording keeps it live, or shows it as failed and
         },
     ));
 
-test('a kill at any step of attaching finishes each file or shows it as failed, and leaves no stray file', () =>
+it('a kill at any step of attaching finishes each file or shows it as failed, and leaves no stray file', () =>
     checkKillAtEveryStep(
         (app, recordId) => app.attachFiles(recordId, [{}, { kind: 'video' }]),
         ({ phone, app, recordId, isConfirmed }) => {
@@ -84,7 +84,7 @@ test('a kill at any step of attaching finishes each file or shows it as failed, 
         },
     ));
 
-test('a kill at any step of publishing leaves a whole draft, or a sealed record and no files', () =>
+it('a kill at any step of publishing leaves a whole draft, or a sealed record and no files', () =>
     checkKillAtEveryStep(
         (app, recordId) => app.actions.publishDraft(recordId),
         ({ phone, app, recordId, serverRecord }) => {
@@ -96,7 +96,7 @@ test('a kill at any step of publishing leaves a whole draft, or a sealed record 
         },
     ));
 
-test('a kill at any step of deleting the account leaves everything, or nothing on the phone', () =>
+it('a kill at any step of deleting the account leaves everything, or nothing on the phone', () =>
     checkKillAtEveryStep(
         (app) => app.authActions.deleteAccount(),
         ({ phone, app, recordId, serverRecord }) => {

@@ -24,7 +24,7 @@ export function useDraftActions() {
 }
 
 /**
- * Returns `{ draft, isLoading, error, refresh }`, and reads the server's copy on mount. `draft` is
+ * Returns `{ draft, error, refresh }`, and reads the server's copy on mount. `draft` is
  * `{ id, title, itemIds }`, or null once the record is published or gone, which `error` then says.
  */
 export function useDraft(recordId) {
@@ -52,11 +52,11 @@ export function useDraft(recordId) {
     });
 
     if (draft || query.isPending) {
-        return { draft, isLoading: !draft, error: null, refresh: query.refetch };
+        return { draft, error: null, refresh: query.refetch };
     }
     const isPublished = Boolean(recordsCache.findCachedRecord(recordId)?.url);
     const error = isPublished ? DRAFT_PUBLISHED : (query.error ?? DRAFT_NOT_FOUND);
-    return { draft, isLoading: false, error, refresh: query.refetch };
+    return { draft, error, refresh: query.refetch };
 }
 
 /** Returns the result of buildItemView, or null once the item is gone. */

@@ -55,7 +55,7 @@ export function useRecordCheck(recordId) {
 }
 
 /** Returns the record's opens, or with `passwordOk: false` its wrong passwords, newest first. Idle without Pro. */
-export function useReceipts(recordId, { passwordOk = true } = {}) {
+export function useReceipts(recordId, { passwordOk }) {
     const { id: accountId, api } = useAccount();
     const query = useInfiniteQuery({
         queryKey: [accountId, 'receipts', recordId, passwordOk],

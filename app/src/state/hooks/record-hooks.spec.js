@@ -15,7 +15,7 @@ beforeEach(async () => {
     await waitFor(() => expect(check.current.result.verdict).toBe('sealed'));
 });
 
-test('a new check finds a change made since the last one', async () => {
+it('a new check finds a change made since the last one', async () => {
     phone.server.tamperWithItem(recordId, 1);
 
     await act(() => check.current.recheck());
@@ -23,7 +23,7 @@ test('a new check finds a change made since the last one', async () => {
     await waitFor(() => expect(check.current.result.problems).toEqual([{ code: 'item-changed', position: 1 }]));
 });
 
-test('the last verdict is not shown while a new check runs', async () => {
+it('the last verdict is not shown while a new check runs', async () => {
     phone.server.setMode('slow');
 
     check.current.recheck();
@@ -31,7 +31,7 @@ test('the last verdict is not shown while a new check runs', async () => {
     await waitFor(() => expect(check.current).toMatchObject({ isChecking: true, result: null }));
 });
 
-test('offline there is no verdict, until the connection returns', async () => {
+it('offline there is no verdict, until the connection returns', async () => {
     await act(async () => phone.device.setOnline(false));
     await act(() => check.current.recheck());
     await waitFor(() => expect(check.current).toMatchObject({ result: null, error: { code: 'unreachable' } }));
@@ -41,7 +41,7 @@ test('offline there is no verdict, until the connection returns', async () => {
     await waitFor(() => expect(check.current.result.verdict).toBe('sealed'));
 });
 
-test('a server that says sealed over a swapped note is not believed', async () => {
+it('a server that says sealed over a swapped note is not believed', async () => {
     phone.network.setInterceptor(async (request, forward) => {
         const reply = await forward(request);
         return { ...reply, body: reply.body.replace('Keys left', 'No keys left') };

@@ -9,7 +9,7 @@ export function useServices() {
     return useContext(ServicesContext);
 }
 
-/** Returns `{ apiUrl, device, google, billing }`, as the entry point handed them in. */
+/** Returns `{ apiUrl, device, google, billing }`, as the entry point passed them to App. */
 export function usePlatform() {
     return useServices().platform;
 }

@@ -49,7 +49,7 @@ export function useRecords(typedSearchText = '') {
         await Promise.all([query.refetch(), refreshUser()]);
     }
 
-    const hasServerReply = query.data !== undefined && !query.data.pages[0].isLastCopy;
+    const hasServerReply = query.data !== undefined && !query.data.pages[0].isSnapshot;
     return {
         records,
         isLoading: records.length === 0 && !hasServerReply && !query.isError,

@@ -31,7 +31,7 @@ async function publishRecords(titles) {
     }
 }
 
-test('a draft made offline is listed above the older records', async () => {
+it('a draft made offline is listed above the older records', async () => {
     await publishRecords(['Parcel 1']);
     const { result, getTitles } = await renderRecords();
 
@@ -46,7 +46,7 @@ test('a draft made offline is listed above the older records', async () => {
     expect(result.current.records[0]).toMatchObject({ status: 'draft', itemCount: 1, waitingCount: 1 });
 });
 
-test('further pages load on request', async () => {
+it('further pages load on request', async () => {
     await publishRecords(Array.from({ length: 35 }, (_, index) => `Parcel ${index}`));
     const { result } = await renderRecords();
     expect(result.current.records).toHaveLength(30);
@@ -56,7 +56,7 @@ test('further pages load on request', async () => {
     await waitFor(() => expect(result.current.records).toHaveLength(35));
 });
 
-test('a search finds a record beyond the loaded pages', async () => {
+it('a search finds a record beyond the loaded pages', async () => {
     await publishRecords(['Café hand-over', ...Array.from({ length: 30 }, (_, index) => `Parcel ${index}`)]);
     const { rerender, getTitles } = await renderRecords();
 
@@ -72,20 +72,20 @@ describe('offline after a restart', () => {
         phone.device.setOnline(false);
     });
 
-    test('the list opens from its last copy', async () => {
+    it('the list opens from its last copy', async () => {
         const { result, getTitles } = await renderRecords();
 
         await waitFor(() => expect(result.current.error?.code).toBe('unreachable'));
         expect(getTitles()).toEqual(['Sofa', 'Parcel 1']);
     });
 
-    test('the last copy can be searched', async () => {
+    it('the last copy can be searched', async () => {
         const { getTitles } = await renderRecords('sofa');
 
         expect(getTitles()).toEqual(['Sofa']);
     });
 
-    test('the list reloads when the connection returns', async () => {
+    it('the list reloads when the connection returns', async () => {
         const { getTitles } = await renderRecords();
         await act(() => publishRecords(['Parcel 2']));
 
@@ -95,7 +95,7 @@ describe('offline after a restart', () => {
     });
 });
 
-test('an upgrade shows an expired link as open again', async () => {
+it('an upgrade shows an expired link as open again', async () => {
     await publishRecords(['Sofa']);
     phone.server.advanceClock(91 * DAY_MS);
     const { result } = await renderRecords();
@@ -107,7 +107,7 @@ test('an upgrade shows an expired link as open again', async () => {
     await waitFor(() => expect(result.current.records[0].status).toBe('published'));
 });
 
-test('a deleted record leaves the list and its last copy', async () => {
+it('a deleted record leaves the list and its last copy', async () => {
     const { id, slug } = await phone.publishRecord({ title: 'Sofa' });
     const { result, getTitles } = await renderRecords();
     const readDisk = () => [...phone.keyValueStore.rows.values()].join();

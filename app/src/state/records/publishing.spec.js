@@ -1,12 +1,11 @@
 import { MINUTE_MS } from '@waxmark/core';
 import { advanceTime, flushPromises, launchApp, launchWithDraft } from '@waxmark/test/app/headless-app.js';
+import { isCheckRequest, isPublishRequest } from '@waxmark/test/app/request-matchers.js';
 
 let phone;
 let app;
 let recordId;
 
-const isPublishRequest = ({ url }) => url.endsWith('/publish');
-const isCheckRequest = ({ url }) => url.endsWith('/check');
 const getServerRecord = () => phone.server.database.records.get(recordId);
 
 beforeEach(async () => {
@@ -17,14 +16,14 @@ beforeEach(async () => {
     await flushPromises();
 });
 
-test('publishing gives the link with a sealed verdict', async () => {
+it('publishing gives the link with a sealed verdict', async () => {
     const result = await app.actions.publishDraft(recordId);
 
     expect(result).toMatchObject({ verdict: 'sealed', url: `${phone.apiUrl}/v/${getServerRecord().slug}` });
     expect(getServerRecord().items.map((item) => item.origin)).toEqual(['live', 'attached', 'attached']);
 });
 
-test('the files leave the phone once the record has checked as sealed', async () => {
+it('the files leave the phone once the record has checked as sealed', async () => {
     expect(phone.device.documentFiles.size).toBe(2);
 
     await app.actions.publishDraft(recordId);
@@ -33,7 +32,7 @@ test('the files leave the phone once the record has checked as sealed', async ()
     expect(phone.network.requests.filter(isCheckRequest)).toHaveLength(1);
 });
 
-test('a title and an order changed at the last moment are sealed', async () => {
+it('a title and an order changed at the last moment are sealed', async () => {
     app.actions.setTitle(recordId, '  Final title ');
     app.actions.moveItem(app.listItems(recordId)[2].id, 0);
 
@@ -41,7 +40,7 @@ test('a title and an order changed at the last moment are sealed', async () => {
     expect(getServerRecord()).toMatchObject({ title: 'Final title', items: [{ kind: 'note' }, {}, {}] });
 });
 
-test('an item that the owner has not seen is shown to them, not sealed', async () => {
+it('an item that the owner has not seen is shown to them, not sealed', async () => {
     await phone.otherPhone.addItem(recordId, { text: 'Added elsewhere' });
 
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'draft-changed' });
@@ -50,7 +49,7 @@ test('an item that the owner has not seen is shown to them, not sealed', async (
     expect(app.listItems(recordId)[3].text).toBe('Added elsewhere');
 });
 
-test('a server that seals other content is reported as tampered, and the files stay', async () => {
+it('a server that seals other content is reported as tampered, and the files stay', async () => {
     phone.network.setInterceptor((request, forward) => {
         if (isPublishRequest(request)) {
             getServerRecord().items.reverse();
@@ -64,7 +63,7 @@ test('a server that seals other content is reported as tampered, and the files s
     expect(phone.device.documentFiles.size).toBe(2);
 });
 
-test('a returned link that belongs to another record is reported as tampered', async () => {
+it('a returned link that belongs to another record is reported as tampered', async () => {
     const { url } = await phone.publishRecord();
     phone.network.setInterceptor(async (request, forward) => {
         const reply = await forward(request);
@@ -76,7 +75,7 @@ test('a returned link that belongs to another record is reported as tampered', a
     expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'tampered' });
 });
 
-test('the files stay when the record is tampered with before its first check', async () => {
+it('the files stay when the record is tampered with before its first check', async () => {
     phone.network.setInterceptor((request, forward) => {
         if (isCheckRequest(request)) {
             phone.server.tamperWithItem(recordId, 0);
@@ -90,7 +89,7 @@ test('the files stay when the record is tampered with before its first check', a
     expect(phone.device.documentFiles.size).toBe(2);
 });
 
-test('the files stay while the check cannot run, and leave after it has run at a later launch', async () => {
+it('the files stay while the check cannot run, and leave after it has run at a later launch', async () => {
     phone.network.loseReplies(isCheckRequest);
     expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'unverifiable' });
     expect(phone.device.documentFiles.size).toBe(2);
@@ -102,7 +101,7 @@ test('the files stay while the check cannot run, and leave after it has run at a
     expect(phone.device.documentFiles.size).toBe(0);
 });
 
-test('a lost publish reply still gives the link', async () => {
+it('a lost publish reply still gives the link', async () => {
     phone.network.loseReplies(isPublishRequest, 1);
 
     const result = await app.actions.publishDraft(recordId, { password: 'secret' });
@@ -110,7 +109,7 @@ test('a lost publish reply still gives the link', async () => {
     expect(result).toMatchObject({ verdict: 'sealed', slug: getServerRecord().slug });
 });
 
-test('when every publish reply is lost, the app finds the published record by itself', async () => {
+it('when every publish reply is lost, the app finds the published record by itself', async () => {
     phone.network.loseReplies(isPublishRequest);
 
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
@@ -120,7 +119,7 @@ test('when every publish reply is lost, the app finds the published record by it
     expect(phone.device.documentFiles.size).toBe(0);
 });
 
-test('trying again after an unconfirmed publish gives the link', async () => {
+it('trying again after an unconfirmed publish gives the link', async () => {
     phone.network.loseReplies(isPublishRequest, 2);
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
     await flushPromises();
@@ -128,7 +127,7 @@ test('trying again after an unconfirmed publish gives the link', async () => {
     expect(await app.actions.publishDraft(recordId)).toMatchObject({ verdict: 'sealed', slug: getServerRecord().slug });
 });
 
-test('a password added after an unconfirmed publish is not reported as set', async () => {
+it('a password added after an unconfirmed publish is not reported as set', async () => {
     phone.network.loseReplies(isPublishRequest, 2);
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });
     await flushPromises();
@@ -138,7 +137,7 @@ test('a password added after an unconfirmed publish is not reported as set', asy
     });
 });
 
-test('a file damaged on the server is sent again from the phone by Retry, and keeps its label', async () => {
+it('a file damaged on the server is sent again from the phone by Retry, and keeps its label', async () => {
     phone.server.tamperWithItem(recordId, 0);
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'item-damaged' });
     await flushPromises();
@@ -152,7 +151,7 @@ test('a file damaged on the server is sent again from the phone by Retry, and ke
     expect(getServerRecord().items[0].origin).toBe('live');
 });
 
-test('a gateway’s own 200 is not taken for a published record', async () => {
+it('a gateway’s own 200 is not taken for a published record', async () => {
     phone.network.interceptMatching(isPublishRequest, () => ({ status: 200, headers: {}, body: '' }));
 
     await expect(app.actions.publishDraft(recordId)).rejects.toMatchObject({ code: 'publish-unconfirmed' });

@@ -74,7 +74,6 @@ export function createRecordChecks({ api, draftStore, draftSync, recordsCache, s
         return {
             ...result,
             url,
-            checkedAt: reply.checkedAt,
             downloads: downloads && { zip: api.resolveUrl(downloads.zip), pdf: api.resolveUrl(downloads.pdf) },
             items: result.items.map((item) => ({
                 ...item,

@@ -1,10 +1,9 @@
 import { flushPromises, launchApp, launchWithDraft } from '@waxmark/test/app/headless-app.js';
+import { isCheckRequest } from '@waxmark/test/app/request-matchers.js';
 
 let phone;
 let app;
 let recordId;
-
-const isCheckRequest = ({ url }) => url.endsWith('/check');
 
 beforeEach(async () => {
     ({ phone, app, recordId } = await launchWithDraft());
@@ -22,20 +21,20 @@ async function relaunchApp() {
 describe('a record that has checked as sealed', () => {
     beforeEach(() => app.actions.publishDraft(recordId));
 
-    test('is not called tampered when its check returns an empty body', async () => {
+    it('is not called tampered when its check returns an empty body', async () => {
         phone.network.interceptMatching(isCheckRequest, () => ({ status: 200, headers: {}, body: '' }));
 
         await expect(app.actions.checkRecord(recordId)).rejects.toMatchObject({ code: 'server-failure' });
     });
 
-    test('is not called tampered when its check returns a gateway’s own JSON', async () => {
+    it('is not called tampered when its check returns a gateway’s own JSON', async () => {
         const body = '{"status":"maintenance"}';
         phone.network.interceptMatching(isCheckRequest, () => ({ status: 200, headers: {}, body }));
 
         expect(await app.actions.checkRecord(recordId)).toMatchObject({ verdict: 'unverifiable' });
     });
 
-    test('shows no labels under a key that the server has not published', async () => {
+    it('shows no labels under a key that the server has not published', async () => {
         phone.network.interceptMatching(
             ({ url }) => url.endsWith('/waxmark-keys.json'),
             () => ({ status: 200, headers: {}, body: '{"keys":[]}' }),
@@ -44,7 +43,7 @@ describe('a record that has checked as sealed', () => {
         expect(await app.actions.checkRecord(recordId)).toMatchObject({ verdict: 'unverifiable', items: [] });
     });
 
-    test('is tampered once the server replaces it with other content under another link', async () => {
+    it('is tampered once the server replaces it with other content under another link', async () => {
         const { records } = phone.server.database;
         const otherRecord = await phone.publishRecord();
         records.set(recordId, { ...records.get(otherRecord.id), id: recordId });
@@ -65,7 +64,7 @@ describe('a record published just before the server was restored from a backup, 
         await app.actions.publishDraft(recordId);
     });
 
-    test('keeps its files, with Retry, if the server no longer has it', async () => {
+    it('keeps its files, with Retry, if the server no longer has it', async () => {
         phone.server.database.records.delete(recordId);
 
         await relaunchApp();
@@ -74,7 +73,7 @@ describe('a record published just before the server was restored from a backup, 
         expect(app.listItems(recordId)).toMatchObject([{ status: 'failed', canRetry: true }]);
     });
 
-    test('can be published again if the server has it as a draft', async () => {
+    it('can be published again if the server has it as a draft', async () => {
         phone.server.database.records.set(recordId, backedUpDraft);
 
         await relaunchApp();

@@ -1,13 +1,13 @@
 import { hashKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
-const LAST_COPY_ROW = 'records';
+const SNAPSHOT_ROW = 'records';
 
 /** About 100 KB, which keeps the row far below Android's limit. */
-const LAST_COPY_RECORD_COUNT = 150;
+const SNAPSHOT_RECORD_COUNT = 150;
 
-/** The copy is drawn before any refetch, so one that the list cannot draw would crash every launch. It reads as empty. */
-const lastCopySchema = z
+/** The snapshot renders before any refetch, so a malformed one would crash every launch. It parses as empty. */
+const snapshotSchema = z
     .array(
         z.looseObject({
             id: z.string(),
@@ -26,18 +26,18 @@ export function flattenRecordPages(data) {
     return data?.pages.flatMap((page) => page.records) ?? [];
 }
 
-/** Owns the react-query entries of the records list, and its last copy in `storage` for opening offline. */
+/** Owns the react-query entries of the records list, and its snapshot in `storage` for opening offline. */
 export async function openRecordsCache({ accountId, api, queryClient, storage, signal }) {
     const listsKey = [accountId, 'records'];
     const buildListKey = (searchText) => [...listsKey, searchText];
     const listCachedRecords = () => flattenRecordPages(queryClient.getQueryData(buildListKey('')));
 
-    async function saveLastCopy() {
+    async function saveSnapshot() {
         if (!signal.aborted) {
-            // On a full disk, no copy is better than one that still names a deleted record.
+            // On a full disk, no snapshot is better than one that still names a deleted record.
             await storage
-                .writeRows([[LAST_COPY_ROW, listCachedRecords().slice(0, LAST_COPY_RECORD_COUNT)]])
-                .catch(() => storage.removeRows([LAST_COPY_ROW]))
+                .writeRows([[SNAPSHOT_ROW, listCachedRecords().slice(0, SNAPSHOT_RECORD_COUNT)]])
+                .catch(() => storage.removeRows([SNAPSHOT_ROW]))
                 .catch(() => {});
         }
     }
@@ -57,19 +57,19 @@ export async function openRecordsCache({ accountId, api, queryClient, storage, s
         if (wasFetching) {
             queryClient.invalidateQueries({ queryKey: listsKey });
         }
-        await saveLastCopy();
+        await saveSnapshot();
     }
 
-    const lastCopy = lastCopySchema.parse(await storage.readRow(LAST_COPY_ROW));
+    const snapshot = snapshotSchema.parse(await storage.readRow(SNAPSHOT_ROW));
     queryClient.setQueryDefaults(buildListKey(''), { gcTime: Infinity });
     queryClient.setQueryData(buildListKey(''), {
-        pages: [{ records: lastCopy, nextCursor: null, isLastCopy: true }],
+        pages: [{ records: snapshot, nextCursor: null, isSnapshot: true }],
         pageParams: [null],
     });
     const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
         const isFetchResult = type === 'updated' && action.type === 'success' && !action.manual;
         if (isFetchResult && query.queryHash === hashKey(buildListKey(''))) {
-            saveLastCopy();
+            saveSnapshot();
         }
     });
     signal.addEventListener('abort', unsubscribe);

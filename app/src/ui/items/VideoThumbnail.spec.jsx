@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
+import { advanceSeconds, getButton, openEditor, pressButton } from '@waxmark/test/app/editor-driver.jsx';
 import { Image } from 'expo-image';
 
 const listImageSources = () => screen.UNSAFE_queryAllByType(Image).map((image) => image.props.source);
@@ -8,7 +8,7 @@ async function recordVideo() {
     const phone = await openEditor({ tier: 'pro' });
     await pressButton('Video');
     await pressButton('Start recording');
-    await advanceTime(3);
+    await advanceSeconds(3);
     await pressButton('Stop recording');
     return phone;
 }

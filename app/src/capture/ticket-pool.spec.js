@@ -2,16 +2,16 @@ import { DAY_MS, MINUTE_MS, SECOND_MS, TICKET_FRESHNESS_MS } from '@waxmark/core
 import { advanceTime, runUntilSettled, waitForDelay } from '@waxmark/test/app/headless-app.js';
 import { createStore } from 'zustand/vanilla';
 
-import { createTicketKeeper } from './ticket-keeper.js';
+import { createTicketPool } from './ticket-pool.js';
 
 const LATENCY_MS = 2 * SECOND_MS;
 
 let environmentStore;
 let requestTicket;
-let keeper;
-let stopKeeper;
+let pool;
+let stopPool;
 
-const getStatus = () => keeper.store.getState().status;
+const getStatus = () => pool.store.getState().status;
 
 async function issueTicket() {
     const requestedAtMs = performance.now();
@@ -22,7 +22,7 @@ async function issueTicket() {
 /** Returns the ticket with how long the shutter waited for it, and its age at that moment. */
 async function pressShutter() {
     const pressedAtMs = performance.now();
-    const ticket = await runUntilSettled(keeper.takeTicket());
+    const ticket = await runUntilSettled(pool.takeTicket());
     return { ticket, waitedMs: performance.now() - pressedAtMs, ageMs: performance.now() - ticket.requestedAtMs };
 }
 
@@ -39,13 +39,13 @@ beforeEach(async () => {
     jest.useFakeTimers();
     environmentStore = createStore(() => ({ isOnline: true, isForeground: true }));
     requestTicket = jest.fn(issueTicket);
-    keeper = createTicketKeeper({ requestTicket, environmentStore });
-    keeper.setReserveCount(3);
-    stopKeeper = keeper.start();
+    pool = createTicketPool({ requestTicket, environmentStore });
+    pool.setReserveCount(3);
+    stopPool = pool.start();
     await advanceTime(LATENCY_MS);
 });
 
-test.each([1, 7, 16, 100])(
+it.each([1, 7, 16, 100])(
     'with a shot every %i s, the shutter never waits and each ticket is fresh',
     async (seconds) => {
         const shots = await takeShots(20, seconds * SECOND_MS);
@@ -54,7 +54,7 @@ test.each([1, 7, 16, 100])(
     },
 );
 
-test('a burst faster than the network gives each shot its own ticket, in the order of their times', async () => {
+it('a burst faster than the network gives each shot its own ticket, in the order of their times', async () => {
     const tickets = (await takeShots(20, 100)).map((shot) => shot.ticket);
 
     const times = tickets.map((ticket) => ticket.issuedAt);
@@ -62,7 +62,7 @@ test('a burst faster than the network gives each shot its own ticket, in the ord
     expect(times).toEqual([...times].sort());
 });
 
-test('setting the phone’s clock back does not keep an old ticket fresh', async () => {
+it('setting the phone’s clock back does not keep an old ticket fresh', async () => {
     jest.setSystemTime(Date.now() - DAY_MS);
 
     const [shot] = await takeShots(1, MINUTE_MS);
@@ -70,7 +70,7 @@ test('setting the phone’s clock back does not keep an old ticket fresh', async
     expect(shot.ageMs).toBeLessThanOrEqual(TICKET_FRESHNESS_MS);
 });
 
-test('no ticket from before the app left the foreground is used, even one that was in flight', async () => {
+it('no ticket from before the app left the foreground is used, even one that was in flight', async () => {
     await pressShutter();
     environmentStore.setState({ isForeground: false });
     await advanceTime(SECOND_MS);
@@ -81,14 +81,14 @@ test('no ticket from before the app left the foreground is used, even one that w
     expect((await pressShutter()).ticket.requestedAtMs).toBe(resumedAtMs);
 });
 
-test('offline, live capture says that it needs a connection', async () => {
+it('offline, live capture says that it needs a connection', async () => {
     environmentStore.setState({ isOnline: false });
 
     expect(getStatus()).toBe('offline');
-    await expect(keeper.takeTicket()).rejects.toThrow('Live capture needs a connection');
+    await expect(pool.takeTicket()).rejects.toThrow('Live capture needs a connection');
 });
 
-test('an unreachable server disables capture until it answers again', async () => {
+it('an unreachable server disables capture until it answers again', async () => {
     requestTicket.mockRejectedValue(new Error('unreachable'));
     await advanceTime(TICKET_FRESHNESS_MS);
     expect(getStatus()).toBe('offline');
@@ -99,9 +99,9 @@ test('an unreachable server disables capture until it answers again', async () =
     expect(getStatus()).toBe('ready');
 });
 
-test.each([
-    ['stopped', () => stopKeeper()],
-    ['paused', () => keeper.setReserveCount(0)],
+it.each([
+    ['stopped', () => stopPool()],
+    ['paused', () => pool.setReserveCount(0)],
     ['in the background', () => environmentStore.setState({ isForeground: false })],
 ])('no tickets are requested while %s', async (stateName, enterState) => {
     enterState();

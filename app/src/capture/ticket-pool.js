@@ -17,7 +17,7 @@ const UPDATE_INTERVAL_MS = SECOND_MS;
  * A ticket's age counts from when it was requested, on the monotonic clock, which the user cannot set. That clock
  * stops while a phone sleeps, so every ticket is dropped when the app leaves the foreground.
  */
-export function createTicketKeeper({ requestTicket, environmentStore }) {
+export function createTicketPool({ requestTicket, environmentStore }) {
     const store = createStore(() => ({ status: environmentStore.getState().isOnline ? 'waiting' : 'offline' }));
     // `{ requestedAtMs, ticket }`, where `ticket` is null while the request is in flight.
     let entries = [];
@@ -106,7 +106,7 @@ export function createTicketKeeper({ requestTicket, environmentStore }) {
     return {
         store,
 
-        /** Returns the function that stops the keeper and drops its tickets. */
+        /** Returns the function that stops the pool and drops its tickets. */
         start() {
             const timer = setInterval(update, UPDATE_INTERVAL_MS);
             const unsubscribe = environmentStore.subscribe(update);
