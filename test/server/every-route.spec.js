@@ -42,13 +42,13 @@ describe('every route of the server', () => {
     beforeAll(async () => {
         owner = await server.createUser('pro');
         photo = await createPhoto();
-        const published = await owner.publishRecord({ title: 'Private title' });
+        const publishedRecord = await owner.publishRecord({ title: 'Private title' });
         const { id: draftId } = await owner.createDraft('Private title');
         const items = [
             await owner.addNote(draftId, 'Private note'),
             await owner.addFile(draftId),
             await owner.requestOk('POST', '/items', { recordId: draftId, kind: 'photo', ...describeFile(photo) }),
-            published.items[0],
+            publishedRecord.items[0],
         ];
         targets = items.map((item) => ({ itemId: item.id, recordId: item.recordId }));
     });
@@ -71,9 +71,9 @@ describe('every route of the server', () => {
     /** Sends a valid request to `route` that names the given record or item wherever the route takes one. */
     async function callRoute(client, route, { recordId, itemId }) {
         const [method, pattern] = route.split(' ');
-        const address = pattern.replace(':id', pattern.startsWith('/records') ? recordId : itemId);
+        const url = pattern.replace(':id', pattern.startsWith('/records') ? recordId : itemId);
         if (route === 'PATCH /uploads/:id') {
-            const response = await client.sendChunk({ uploadUrl: address }, photo);
+            const response = await client.sendChunk({ uploadUrl: url }, photo);
             return { route, status: response.status, body: await response.text() };
         }
         const bodiesByRoute = {
@@ -85,7 +85,7 @@ describe('every route of the server', () => {
             'POST /items': { recordId, kind: 'note', text: 'Changed' },
             'PATCH /items/:id': { text: 'Changed' },
         };
-        const { status, body } = await client.request(method, address, bodiesByRoute[route], TUS_HEADERS);
+        const { status, body } = await client.request(method, url, bodiesByRoute[route], TUS_HEADERS);
         return { route, status, body };
     }
 

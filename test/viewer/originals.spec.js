@@ -4,8 +4,8 @@ import { writeFile } from 'node:fs/promises';
 import { HOUR_MS } from '@waxmark/core';
 import { describe, expect, it } from 'vitest';
 
-import { FIREFOX_HEADERS } from '../server/links/link-helpers.js';
 import { createPhoto } from '../support/photos.js';
+import { USER_AGENTS } from '../support/user-agents.js';
 import { useViewer } from './use-viewer.js';
 import {
     clickButton,
@@ -24,7 +24,7 @@ const { server, openPage, publishRecord } = useViewer();
 /** Returns once both previews are shown, so that every later media request is for an original. */
 async function openLoadedRecord() {
     const record = await publishRecord();
-    const page = await openPage(record.url, { userAgent: FIREFOX_HEADERS['User-Agent'] });
+    const page = await openPage(record.url, { userAgent: USER_AGENTS.firefox });
     await page.getByAltText('Photo 1').waitFor();
     await page.getByAltText('Photo 2').waitFor();
     return { record, page };
@@ -75,7 +75,7 @@ describe('checking originals on this device', () => {
 });
 
 describe('opening again', () => {
-    it('renews lapsed addresses without a second receipt', async () => {
+    it('renews expired URLs without a second receipt', async () => {
         const { record, page } = await openLoadedRecord();
         await server.advanceClock(2 * 3600);
 
@@ -131,9 +131,9 @@ describe('opening again', () => {
 
 describe('downloads, two hours after the page opened', () => {
     async function openRecordWithExpiredUrls() {
-        const opened = await openLoadedRecord();
+        const context = await openLoadedRecord();
         await server.advanceClock(2 * 3600);
-        return opened;
+        return context;
     }
 
     it('an original arrives under its numbered name', async () => {

@@ -131,7 +131,7 @@ it('a recording that failed to load plays after Retry', async () => {
     await expect.poll(() => getCurrentTime(page)).toBeGreaterThan(0);
 });
 
-it('a recording first reached after its address has lapsed still plays', async () => {
+it('a recording first reached after its URL has expired still plays', async () => {
     const page = await openPage(
         (await publishRecording('voice', 'voice-63s.m4a', [{ text: 'line\n'.repeat(200) }])).url,
     );

@@ -2,10 +2,10 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { DISCLAIMER, MINUTE_MS } from '@waxmark/core';
-import { ObjectHasherService } from '@waxmark/server/src/hashing/object-hasher.service.js';
 import { MARKER_KEY } from '@waxmark/server/src/storage/object-keys.js';
-import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
+import { wrapNextPass } from '../support/hashing-passes.js';
 import { createPhoto } from '../support/photos.js';
 import { substituteReply, useViewer } from './use-viewer.js';
 import {
@@ -30,15 +30,12 @@ async function getReply(record) {
 }
 
 it('the page shows progress, and no verdict or content, while the server is hashing', async () => {
-    const hasher = server.app.get(ObjectHasherService);
-    const hashObjects = hasher.hashObjects.bind(hasher);
     let resumePass;
-    const spy = vi.spyOn(hasher, 'hashObjects').mockImplementationOnce(async (objects, options) => {
-        const results = await hashObjects(objects, options);
+    wrapNextPass(server, async (runPass) => {
+        const results = await runPass();
         await new Promise((resolve) => (resumePass = resolve));
         return results;
     });
-    onTestFinished(() => spy.mockRestore());
 
     const page = await openPage(intactRecord.url);
     await expect.poll(() => resumePass).toBeDefined();
@@ -169,7 +166,7 @@ describe('the load error', () => {
         expect(await page.getByRole('heading').innerText()).toBe(LOAD_ERROR_TITLE);
     });
 
-    it('a connection that stays silent for a minute gives it', async () => {
+    it('a connection that is idle for a minute gives it', async () => {
         const page = await openPage();
         await page.clock.install();
         await page.route(OPEN_URL_PATTERN, () => {});

@@ -60,7 +60,7 @@ describe('an untouched record', () => {
         expect(result).toMatchObject({ verdict: 'unverifiable', problems: [{ code: 'unknown-key' }] });
     });
 
-    it('is not accused when the disk fails', async () => {
+    it('gets no verdict when a read fails', async () => {
         const read = () => Promise.reject(new Error('EIO'));
 
         await expect(checkWithEntry('items/001.jpg', { read })).rejects.toThrow('EIO');

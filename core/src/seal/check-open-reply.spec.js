@@ -19,7 +19,7 @@ function checkReply(overrides, trustedKeys = record.trustedKeys) {
 }
 
 describe('checkOpenReply', () => {
-    it('accepts a faithful reply', () => {
+    it('accepts an unmodified reply', () => {
         expect(checkReply({})).toMatchObject({ verdict: 'sealed', problems: [], items: [photoReply, noteReply] });
     });
 

@@ -61,7 +61,7 @@ const MUTATIONS = {
 };
 
 describe('checkRecord, on generated records', () => {
-    it('never accuses an untouched record, in whatever order its rows are read', () => {
+    it('reports an untouched record as sealed, in whatever order its rows are read', () => {
         const property = fc.property(recordArbitrary, fc.nat(), (record, rotation) => {
             const input = buildCheckInput(record);
             const rows = input.found.items;
@@ -84,7 +84,7 @@ describe('checkRecord, on generated records', () => {
         fc.assert(property, PROPERTY_OPTIONS);
     });
 
-    it('does not accuse the sealed row when an added row at its position is read first', () => {
+    it('reports no problem for the sealed row when an added row at its position is read first', () => {
         const property = fc.property(recordArbitrary, (record) => {
             const input = buildCheckInput(record);
             input.found.items.unshift({ ...input.found.items[0], computedHash: HASH_MISSING });

@@ -153,7 +153,7 @@ describe('check', () => {
         expect(await readFile(resolveKey('stray.jpg'), 'utf8')).toBe('stray');
     });
 
-    it('accuses no record while the store is not mounted', async () => {
+    it('reports no record as damaged while the store is not mounted', async () => {
         await rename(resolveKey(MARKER_KEY), resolveKey('moved'));
         onTestFinished(() => rename(resolveKey('moved'), resolveKey(MARKER_KEY)));
 

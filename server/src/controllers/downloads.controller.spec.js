@@ -1,5 +1,6 @@
 import { rm, writeFile } from 'node:fs/promises';
 
+import { DAY_SEC } from '@waxmark/test/support/accounts.js';
 import { downloadExport } from '@waxmark/test/support/downloads.js';
 import { createPhoto } from '@waxmark/test/support/photos.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
@@ -54,7 +55,7 @@ describe.each(['zip', 'pdf'])('the %s download', (format) => {
     });
 
     it('stays available to the owner after expiry', async () => {
-        await server.advanceClock(91 * 86_400);
+        await server.advanceClock(91 * DAY_SEC);
 
         expect((await downloadExport(owner, record.id, format)).length).toBeGreaterThan(5000);
     });
@@ -102,7 +103,7 @@ describe.each([
 ])('when %s after the open', (name, changeFiles) => {
     beforeEach(async () => changeFiles(await server.getStoredPaths(record.items[0].id)));
 
-    it('the ZIP breaks off', async () => {
+    it('the ZIP’s download is aborted', async () => {
         const download = server.anonymous.fetch(downloads.zip).then((response) => response.arrayBuffer());
 
         await expect(download).rejects.toThrow(/terminated|fetch failed/);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_SEC } from '@waxmark/test/support/accounts.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
 import { beforeEach, describe, expect, it } from 'vitest';
 
@@ -108,7 +109,7 @@ describe('the list of records', () => {
         ['draft', ['Draft']],
     ])('can be limited to the status %s', async (status, expectedTitles) => {
         await owner.publishRecord({ title: 'Expired', items: [{ text: 'Note' }] });
-        await server.advanceClock(90 * 86_400);
+        await server.advanceClock(90 * DAY_SEC);
         await owner.publishRecord({ title: 'Published', items: [{ text: 'Note' }] });
         await owner.createDraft('Draft');
 

@@ -21,7 +21,7 @@ describe('verifying a Google ID token', () => {
         expect(await verifyGoogleIdToken(ID_TOKEN, { keys, clientIds: ['ios'] })).toBeNull();
     });
 
-    it('does not blame the token when Google’s keys cannot be loaded', async () => {
+    it('does not report it as invalid when Google’s keys cannot be loaded', async () => {
         const keys = vi.fn().mockRejectedValue(new errors.JWKSTimeout());
 
         await expect(verifyGoogleIdToken(ID_TOKEN, { keys, clientIds: ['ios'] })).rejects.toThrow(errors.JWKSTimeout);

@@ -1,8 +1,7 @@
 import { startPausedPublish } from '@waxmark/test/server/operations/paused-publish.js';
+import { wrapNextPass } from '@waxmark/test/support/hashing-passes.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
-import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-
-import { ObjectHasherService } from '../hashing/object-hasher.service.js';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 const LOCK_NOT_AVAILABLE = '55P03';
 
@@ -24,13 +23,10 @@ describe('a change while publishing hashes the stored files', () => {
 
     /** Publishes the draft, and sends `request` after the server has read the draft and before it seals. */
     function publishAroundRequest(request, options) {
-        const hasher = server.app.get(ObjectHasherService);
-        const hashObjects = hasher.hashObjects.bind(hasher);
-        const spy = vi.spyOn(hasher, 'hashObjects').mockImplementationOnce(async (objects) => {
+        wrapNextPass(server, async (runPass) => {
             await owner.requestOk(...request);
-            return hashObjects(objects);
+            return runPass();
         });
-        onTestFinished(() => spy.mockRestore());
         return owner.request('POST', `/records/${draft.id}/publish`, options);
     }
 

@@ -1,6 +1,7 @@
 import { rename, writeFile } from 'node:fs/promises';
 
 import { computeSealHash, DAY_MS } from '@waxmark/core';
+import { setTier } from '@waxmark/test/support/accounts.js';
 import { describeFile } from '@waxmark/test/support/api-client.js';
 import { createPhoto } from '@waxmark/test/support/photos.js';
 import { useTestServer } from '@waxmark/test/support/use-test-server.js';
@@ -155,7 +156,7 @@ describe('publishing', () => {
 
     it('keeps a draft that is over its limits after a downgrade, and says what to remove', async () => {
         await Promise.all(Array.from({ length: 22 }, () => owner.addNote(draft.id)));
-        await owner.requestOk('POST', `/dev/users/${owner.user.id}/tier`, { tier: 'free' });
+        await setTier(owner, 'free');
 
         expect((await publishDraft()).body.message).toContain('Remove 2 to publish');
         expect(await getRecord()).toMatchObject({ status: 'draft', itemCount: 22 });

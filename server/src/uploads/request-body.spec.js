@@ -47,7 +47,7 @@ it('lets an upload that keeps sending run for 20 minutes', async () => {
     expect(await body).toHaveLength(20);
 });
 
-it('closes an upload that is silent for 2 minutes, and keeps its bytes', async () => {
+it('closes an upload that is idle for 2 minutes, and keeps its bytes', async () => {
     const body = readBody();
     await sendByte();
     vi.advanceTimersByTime(2 * MINUTE_MS);

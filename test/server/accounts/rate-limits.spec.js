@@ -18,7 +18,7 @@ describe('rate limits', () => {
         return Promise.all(Array.from({ length: guessCount }, () => requestLogin(server, email, 'a guess', headers)));
     }
 
-    it('judges ten of thirty parallel password guesses', async () => {
+    it('verifies ten of thirty parallel password guesses', async () => {
         const { user } = await signUp(server);
 
         const replies = await guessPasswords(user.email, 30);
@@ -47,7 +47,7 @@ describe('rate limits', () => {
         expect((await requestLogin(server, user.email)).status).toBe(200);
     });
 
-    it('does not let a stranger’s guesses lock the owner out', async () => {
+    it('does not let an attacker’s guesses lock the owner out', async () => {
         const { user } = await signUp(server);
 
         await guessPasswords(user.email, 11, { 'X-Forwarded-For': '203.0.113.9' });

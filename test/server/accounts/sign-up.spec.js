@@ -77,13 +77,13 @@ describe('sign-up', () => {
         expect((await requestLogin(server, user.email)).status).toBe(200);
     });
 
-    it('never activates the password of a stranger who signed up with the same address', async () => {
+    it('never activates the password of an attacker who signed up with the same address', async () => {
         const { email, password } = await requestSignUp(server);
-        const { code } = await requestSignUp(server, { email, password: 'the stranger’s password' });
+        const { code } = await requestSignUp(server, { email, password: 'the attacker’s password' });
 
         await sendConfirmation({ email, code, password });
 
-        expect((await requestLogin(server, email, 'the stranger’s password')).status).toBe(401);
+        expect((await requestLogin(server, email, 'the attacker’s password')).status).toBe(401);
     });
 
     it('creates one account from parallel confirmations', async () => {

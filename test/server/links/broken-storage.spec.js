@@ -5,9 +5,10 @@ import { HashingPool } from '@waxmark/server/src/hashing/hashing-pool.js';
 import { MARKER_KEY } from '@waxmark/server/src/storage/object-keys.js';
 import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 
+import { wrapNextPass } from '../../support/hashing-passes.js';
 import { useTestServer } from '../../support/use-test-server.js';
 import { waitUntil } from '../../support/wait-until.js';
-import { flipBit, openRecord, wrapNextPass } from './link-helpers.js';
+import { flipBit, openRecord } from './link-helpers.js';
 
 const server = useTestServer();
 let owner;
@@ -55,7 +56,7 @@ it('a disk that is not mounted is unverifiable, and the record is sealed again o
     expect((await openRecord(server, record)).verdict).toBe('sealed');
 });
 
-it('a disk that is unmounted only while the files are read does not accuse the record', async () => {
+it('a disk that is unmounted only while the files are read leaves the record sealed', async () => {
     const record = await owner.publishRecord();
     const { runPass } = HashingPool.prototype;
     const spy = vi.spyOn(HashingPool.prototype, 'runPass').mockImplementationOnce(function (objects, options) {

@@ -1,8 +1,5 @@
 import { readFile, stat, utimes, writeFile } from 'node:fs/promises';
 
-import { ObjectHasherService } from '@waxmark/server/src/hashing/object-hasher.service.js';
-import { onTestFinished, vi } from 'vitest';
-
 import { USER_AGENTS } from '../../support/user-agents.js';
 
 export const FIREFOX_HEADERS = { 'User-Agent': USER_AGENTS.firefox };
@@ -30,24 +27,4 @@ export function openWithProgress(server, record, { signal } = {}) {
 export async function readJsonLines(response) {
     const text = await response.text();
     return text.trimEnd().split('\n').map(JSON.parse);
-}
-
-/** Replaces the server's next hashing pass with `wrapper(runPass)`, so that a test can act before or after it. */
-export function wrapNextPass(server, wrapper) {
-    const hasher = server.app.get(ObjectHasherService);
-    const hashObjects = ObjectHasherService.prototype.hashObjects.bind(hasher);
-    const spy = vi
-        .spyOn(hasher, 'hashObjects')
-        .mockImplementationOnce((objects, options) => wrapper(() => hashObjects(objects, options)));
-    onTestFinished(() => spy.mockRestore());
-    return spy;
-}
-
-/** Runs `action` when the server's next hashing pass has read every object, and before its result is used. */
-export function runAfterNextPass(server, action) {
-    return wrapNextPass(server, async (runPass) => {
-        const results = await runPass();
-        await action();
-        return results;
-    });
 }

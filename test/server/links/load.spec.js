@@ -9,9 +9,10 @@ import {
 import { RecordCheckService } from '@waxmark/server/src/services/record-check.service.js';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
+import { runAfterNextPass } from '../../support/hashing-passes.js';
 import { useTestServer } from '../../support/use-test-server.js';
 import { waitUntil } from '../../support/wait-until.js';
-import { FIREFOX_HEADERS, flipBit, openRecord, openWithProgress, runAfterNextPass } from './link-helpers.js';
+import { FIREFOX_HEADERS, flipBit, openRecord, openWithProgress } from './link-helpers.js';
 
 // A sparse file of this size takes no disk space, and takes longer to hash than any test's timeout.
 const SPARSE_FILE_BYTES = 2 ** 40;

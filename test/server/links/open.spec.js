@@ -1,8 +1,9 @@
 import { checkOpenReply, DAY_MS, SECOND_MS } from '@waxmark/core';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { runAfterNextPass } from '../../support/hashing-passes.js';
 import { useTestServer } from '../../support/use-test-server.js';
-import { flipBit, openRecord, openWithProgress, readJsonLines, runAfterNextPass } from './link-helpers.js';
+import { flipBit, openRecord, openWithProgress, readJsonLines } from './link-helpers.js';
 
 const FREE_LINK_LIFETIME_SEC = (90 * DAY_MS) / SECOND_MS;
 const UNAVAILABLE_BODY = { code: 'unavailable', message: 'This record is no longer available.' };
@@ -124,7 +125,7 @@ describe('opening a link with progress', () => {
 describe('the owner’s check', () => {
     const checkRecord = (client, record) => client.request('POST', `/records/${record.id}/check`);
 
-    it('it finds a changed file', async () => {
+    it('finds a changed file', async () => {
         const record = await owner.publishRecord();
 
         await flipBit((await server.getStoredPaths(record.items[1].id)).original);
@@ -135,7 +136,7 @@ describe('the owner’s check', () => {
         });
     });
 
-    it('it needs no password', async () => {
+    it('needs no password', async () => {
         const proOwner = await server.createUser('pro');
         const record = await proOwner.publishRecord({ password: 'open sesame' });
 
@@ -148,8 +149,8 @@ describe('the owner’s check', () => {
 
         const { body } = await checkRecord(owner, record);
 
-        for (const address of [body.items[0].url, body.items[0].previewUrl, body.downloads.zip]) {
-            expect((await server.anonymous.request('GET', address)).status).toBe(200);
+        for (const url of [body.items[0].url, body.items[0].previewUrl, body.downloads.zip]) {
+            expect((await server.anonymous.request('GET', url)).status).toBe(200);
         }
     });
 

@@ -139,7 +139,7 @@ describe('the lock-out', () => {
     });
 });
 
-it('attempts that wait to be judged leave database connections for other viewers', async () => {
+it('attempts that wait to be verified leave database connections for other viewers', async () => {
     const [lockedRecord, publicRecord] = await Promise.all([publishLockedRecord(), owner.publishRecord()]);
     const attemptSpy = vi.spyOn(server.app.get(LinkPasswordsService), 'assertPassword');
     onTestFinished(() => attemptSpy.mockRestore());

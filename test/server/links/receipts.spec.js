@@ -1,5 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 
+import { setTier } from '../../support/accounts.js';
 import { useTestServer } from '../../support/use-test-server.js';
 import { USER_AGENTS } from '../../support/user-agents.js';
 import { FIREFOX_HEADERS, openRecord } from './link-helpers.js';
@@ -118,7 +119,7 @@ it('receipts are kept on Free, and become readable with Pro', async () => {
     const requestReceipts = () => freeOwner.request('GET', `/records/${record.id}/receipts`);
 
     expect(await requestReceipts()).toMatchObject({ status: 403, body: { code: 'pro-required' } });
-    await server.anonymous.requestOk('POST', `/dev/users/${freeOwner.user.id}/tier`, { tier: 'pro' });
+    await setTier(freeOwner, 'pro');
     expect((await requestReceipts()).body.receipts).toHaveLength(1);
 });
 

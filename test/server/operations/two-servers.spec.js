@@ -13,9 +13,9 @@ class AlternatingClient extends ApiClient {
         this.origins = origins;
     }
 
-    fetch(address, options) {
+    fetch(url, options) {
         this.#requestCount += 1;
-        return super.fetch(new URL(address, this.origins[this.#requestCount % this.origins.length]), options);
+        return super.fetch(new URL(url, this.origins[this.#requestCount % this.origins.length]), options);
     }
 }
 
@@ -75,8 +75,8 @@ describeEachStore('two servers that started together, with requests alternating'
         const { slug } = await owner.publishRecord();
         const { items, downloads } = (await viewer.openLink(slug)).body;
 
-        for (const address of [items[0].url, items[0].previewUrl, downloads.zip]) {
-            const replies = await sendInParallel(2, () => viewer.request('GET', address));
+        for (const url of [items[0].url, items[0].previewUrl, downloads.zip]) {
+            const replies = await sendInParallel(2, () => viewer.request('GET', url));
             expect(replies.map((reply) => reply.status)).toEqual([200, 200]);
         }
     });

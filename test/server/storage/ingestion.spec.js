@@ -3,6 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
+import { DAY_SEC, setTier } from '../../support/accounts.js';
 import { describeFile } from '../../support/api-client.js';
 import { readMediaFixture } from '../../support/media-fixtures.js';
 import { createPhoto } from '../../support/photos.js';
@@ -171,7 +172,7 @@ describe('a failed item', async () => {
     ])('results from Pro ending during the upload: %s', async (failureReason, kind, content) => {
         const { user } = server;
         const item = await createPendingItem(user, content, kind);
-        await user.requestOk('POST', `/dev/users/${user.user.id}/tier`, { tier: 'free' });
+        await setTier(user, 'free');
         expect(await resumeUpload(user, item, content)).toMatchObject({ uploadState: 'failed', failureReason });
     });
 
@@ -229,7 +230,7 @@ describe('the live label of a recording', () => {
     });
 
     it('stays when the bytes follow the hash a day later', async () => {
-        const item = await recordVoice('voice.m4a', { hashDelaySec: 3, uploadDelaySec: 86_400 });
+        const item = await recordVoice('voice.m4a', { hashDelaySec: 3, uploadDelaySec: DAY_SEC });
         expect(item).toMatchObject({ uploadState: 'done', origin: 'live' });
     });
 });

@@ -11,7 +11,7 @@ import { describeFile } from '../../support/api-client.js';
 import { createPhoto } from '../../support/photos.js';
 import { describeEachStore } from '../../support/test-stores.js';
 import { createPendingItem, startSlowUpload } from '../../support/uploads.js';
-import { useStoreServer, withoutMarker } from './use-store-server.js';
+import { useStoreServer, runWithoutMarker } from './use-store-server.js';
 
 const HOUR_SEC = 3600;
 const photo = await createPhoto();
@@ -28,8 +28,8 @@ describeEachStore('the purge', ({ createInstallation }) => {
         return { recordId: doneItem.recordId, partialItem, doneItem };
     }
 
-    async function deleteAndRunJobs(address) {
-        await server.user.requestOk('DELETE', address);
+    async function deleteAndRunJobs(url) {
+        await server.user.requestOk('DELETE', url);
         await server.advanceClock(1);
     }
 
@@ -79,7 +79,7 @@ describeEachStore('the purge', ({ createInstallation }) => {
 
     it('outlives a deleted account', async () => {
         const { id } = await server.user.publishRecord();
-        await withoutMarker(server, () => deleteAndRunJobs('/me'));
+        await runWithoutMarker(server, () => deleteAndRunJobs('/me'));
         await server.advanceClock(HOUR_SEC);
         expect(await server.listRecordKeys(id)).toEqual([]);
         expect(await findTablesContaining(id)).toEqual([]);
@@ -109,10 +109,10 @@ describeEachStore('the purge', ({ createInstallation }) => {
         await expect(deletion).rejects.toThrow(/undefined/i);
     });
 
-    it('spares an item that is added again under the id of a removed one', async () => {
+    it('keeps an item that is added again under the id of a removed one', async () => {
         const { user } = server;
         const { id, recordId } = await createPendingItem(user, photo, 'photo');
-        await withoutMarker(server, () => deleteAndRunJobs(`/items/${id}`));
+        await runWithoutMarker(server, () => deleteAndRunJobs(`/items/${id}`));
         const item = await user.requestOk('POST', '/items', { id, recordId, kind: 'photo', ...describeFile(photo) });
         await user.sendChunk(item, photo);
         await server.advanceClock(HOUR_SEC);
@@ -135,14 +135,14 @@ describeEachStore('the purge', ({ createInstallation }) => {
 
     it('is retried for a removed item', async () => {
         const { recordId, doneItem } = await createDraftWithFiles();
-        await withoutMarker(server, () => deleteAndRunJobs(`/items/${doneItem.id}`));
+        await runWithoutMarker(server, () => deleteAndRunJobs(`/items/${doneItem.id}`));
         await server.advanceClock(HOUR_SEC);
         expect(await server.listRecordKeys(recordId)).toHaveLength(1);
     });
 
     it('deletes neither objects nor rows while the store is unhealthy', async () => {
         const { recordId } = await createDraftWithFiles();
-        await withoutMarker(server, () => deleteAndRunJobs(`/records/${recordId}`));
+        await runWithoutMarker(server, () => deleteAndRunJobs(`/records/${recordId}`));
         expect(await server.listRecordKeys(recordId)).toHaveLength(3);
         expect(await findTablesContaining(recordId)).toContain('items');
     });

@@ -28,7 +28,7 @@ describeEachStore('an upload to two servers', ({ createInstallation }) => {
         expect(await getItem(server.user, item)).toMatchObject({ uploadState: 'done' });
     });
 
-    it('is taken over from a silent connection to the other server', async () => {
+    it('is taken over from an idle connection to the other server', async () => {
         const item = await createPendingItem(server.user, content);
         const { result } = await startSlowUpload(server.user, item, content.subarray(0, 1000));
         const secondClient = new ApiClient(secondServer.url, server.user);

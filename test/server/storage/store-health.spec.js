@@ -9,7 +9,7 @@ import { createPhoto } from '../../support/photos.js';
 import { createTestInstallation, startTestServer } from '../../support/test-server.js';
 import { describeEachStore } from '../../support/test-stores.js';
 import { createPendingItem, getItem, getOffset, resumeUpload, sendHead } from '../../support/uploads.js';
-import { useStoreServer, withoutMarker } from './use-store-server.js';
+import { useStoreServer, runWithoutMarker } from './use-store-server.js';
 
 const photo = await createPhoto();
 
@@ -26,12 +26,12 @@ describeEachStore('a storage fault', ({ createInstallation }) => {
     }
 
     it('shows in /health only while the marker is absent', async () => {
-        expect(await withoutMarker(server, () => getHealthStatus(server))).toBe(503);
+        expect(await runWithoutMarker(server, () => getHealthStatus(server))).toBe(503);
         expect(await getHealthStatus(server)).toBe(200);
     });
 
     it('includes the marker of another installation', async () => {
-        await withoutMarker(server, async () => {
+        await runWithoutMarker(server, async () => {
             await server.objects.writeObject(MARKER_KEY, 'another marker');
             expect(await getHealthStatus(server)).toBe(503);
         });
@@ -39,7 +39,7 @@ describeEachStore('a storage fault', ({ createInstallation }) => {
 
     it('lets nothing be written while the marker is absent', async () => {
         const item = await createPendingItem(server.user, photo, 'photo');
-        await withoutMarker(server, async () => {
+        await runWithoutMarker(server, async () => {
             expect((await sendHead(server.user, item)).status).toBe(503);
             expect((await server.user.sendChunk(item, photo)).status).toBe(503);
         });

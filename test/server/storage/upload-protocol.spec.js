@@ -79,7 +79,7 @@ describeEachStore('an upload', ({ createInstallation }) => {
         expect(await resumeUpload(user, item, content)).toMatchObject({ uploadState: 'done' });
     });
 
-    it('is taken over from a connection that has gone silent', async () => {
+    it('is taken over from an idle connection', async () => {
         const { result } = await startSlowUpload(user, item, content.subarray(0, 1000));
         expect(await resumeUpload(user, item, content)).toMatchObject({ uploadState: 'done' });
         expect(await result).toBe('closed');

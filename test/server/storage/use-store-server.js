@@ -27,7 +27,7 @@ export function useStoreServer(createInstallation = createDirectoryInstallation)
 }
 
 /** Runs `action` while the store lacks its marker, as an unmounted disk does. */
-export async function withoutMarker({ objects }, action) {
+export async function runWithoutMarker({ objects }, action) {
     const marker = await objects.readObject(MARKER_KEY);
     await objects.deleteObject(MARKER_KEY);
     try {

@@ -33,11 +33,11 @@ function buildItems(...urls) {
 
 it('a server cannot get an item past the check by calling it unreadable for a moment', async () => {
     const session = await openSession([
-        { items: buildItems('/lapsed', '/lapsed') },
+        { items: buildItems('/expired', '/expired') },
         {
             verdict: 'unverifiable',
             problems: [{ code: 'unreadable', position: 0 }],
-            items: buildItems(null, '/lapsed'),
+            items: buildItems(null, '/expired'),
         },
         { items: buildItems('/never-requested', '/second') },
     ]);
