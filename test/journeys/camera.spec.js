@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { readDevEvents } from '../support/app-browser.js';
 import { getItemCard, waitForVerdict } from '../viewer/viewer-steps.js';
-import { getButton, holdRequests, readText } from './steps/account-steps.js';
 import {
     attachFiles,
     createPhotoFile,
@@ -12,7 +11,8 @@ import {
     sealRecord,
     takePhoto,
 } from './steps/editor-steps.js';
-import { denyMediaAccess } from './steps/fault-steps.js';
+import { denyMediaAccess, holdRequests } from './steps/fault-steps.js';
+import { getButton, readText } from './steps/locators.js';
 import { useEditor } from './steps/use-editor.js';
 
 describe('the camera', () => {

@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { setDevControls } from '../support/app-browser.js';
 import { waitForVerdict } from '../viewer/viewer-steps.js';
-import { getButton, getHeading, openRecord, readText } from './steps/account-steps.js';
 import {
     addNote,
     answerDialog,
@@ -17,6 +16,8 @@ import {
     takePhoto,
 } from './steps/editor-steps.js';
 import { corruptNextUpload, limitUploadSpeed } from './steps/fault-steps.js';
+import { getButton, getHeading, readText } from './steps/locators.js';
+import { openRecord } from './steps/record-steps.js';
 import { useEditor } from './steps/use-editor.js';
 
 describe('a draft on a bad connection', () => {

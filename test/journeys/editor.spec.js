@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { waitForVerdict } from '../viewer/viewer-steps.js';
-import { getButton, getField, getHeading, openRecord, readText } from './steps/account-steps.js';
 import {
     addNote,
     answerDialog,
@@ -14,6 +13,8 @@ import {
     publishRecord,
     readItemNames,
 } from './steps/editor-steps.js';
+import { getButton, getField, getHeading, readText } from './steps/locators.js';
+import { openRecord } from './steps/record-steps.js';
 import { useEditor } from './steps/use-editor.js';
 
 describe('the Editor', () => {

@@ -1,19 +1,12 @@
 import { startMailInbox } from '@waxmark/dev/server/mail-inbox.js';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { createWrongCode, listMails, readMailCode, signUp } from '../support/accounts.js';
 
 import { findFreePort, startTestServer } from '../support/test-server.js';
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import {
-    createEmailAccount,
-    getButton,
-    getField,
-    getHeading,
-    openTab,
-    readMailedCode,
-    readText,
-    submitForm,
-} from './steps/account-steps.js';
+import { openTab, submitForm } from './steps/account-steps.js';
+import { getButton, getField, getHeading, readText } from './steps/locators.js';
 
 const PASSWORD = 'a long enough password';
 
@@ -36,7 +29,7 @@ describe('sign-up and password reset by a mailed code', () => {
     it('creates an account with the code from the mail', async () => {
         const page = await openCodeStep('new@example.com');
 
-        await submitForm(page, { 'Six-digit code': readMailedCode(server, 'new@example.com') }, 'Confirm');
+        await submitForm(page, { 'Six-digit code': readMailCode(server, 'new@example.com') }, 'Confirm');
         await openTab(page, 'Settings');
 
         expect(await readText(page.getByText('@example.com'))).toBe('new@example.com');
@@ -45,7 +38,7 @@ describe('sign-up and password reset by a mailed code', () => {
 
     it('explains a wrong code', async () => {
         const page = await openCodeStep('mistyped@example.com');
-        const wrongCode = readMailedCode(server, 'mistyped@example.com').replace(/\d/, (digit) => 9 - digit);
+        const wrongCode = createWrongCode(readMailCode(server, 'mistyped@example.com'));
 
         await submitForm(page, { 'Six-digit code': wrongCode }, 'Confirm');
 
@@ -57,10 +50,10 @@ describe('sign-up and password reset by a mailed code', () => {
 
         await getButton(page, 'Send a new code').click();
         await page.getByText('A new code is on its way').waitFor();
-        await submitForm(page, { 'Six-digit code': readMailedCode(server, 'resent@example.com') }, 'Confirm');
+        await submitForm(page, { 'Six-digit code': readMailCode(server, 'resent@example.com') }, 'Confirm');
 
         await expect.poll(() => getHeading(page, 'No records yet').isVisible()).toBe(true);
-        expect(server.inbox.mails.filter((mail) => mail.to === 'resent@example.com')).toHaveLength(2);
+        expect(listMails(server, 'resent@example.com')).toHaveLength(2);
     });
 
     it('goes back from the code to the filled form, to correct the address', async () => {
@@ -73,13 +66,13 @@ describe('sign-up and password reset by a mailed code', () => {
     });
 
     it('sets a new password with the code from the mail', async () => {
-        const { email } = await createEmailAccount(server);
+        const { email } = (await signUp(server)).user;
         const page = await app.openApp({ server });
 
         await submitForm(page, { 'E-mail': email }, 'Forgot password');
         await getButton(page, 'Send code').click();
         await getHeading(page, 'Check your inbox').waitFor();
-        const values = { 'Six-digit code': readMailedCode(server, email), 'New password': PASSWORD };
+        const values = { 'Six-digit code': readMailCode(server, email), 'New password': PASSWORD };
         await submitForm(page, values, 'Set new password');
         await getHeading(page, 'No records yet').waitFor();
 

@@ -1,14 +1,14 @@
-import { DAY_MS, LIMITS, SECOND_MS } from '@waxmark/core';
+import { DAY_MS, LIMITS } from '@waxmark/core';
 import { describe, expect, it } from 'vitest';
+import { DAY_SEC, fetchUser } from '../support/accounts.js';
 
 import { setDevControls } from '../support/app-browser.js';
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import { failRequests, getButton, getHeading, openPaywall, openRecord, readText } from './steps/account-steps.js';
-
-async function loadAccount(user) {
-    return (await user.requestOk('GET', '/me')).user;
-}
+import { openPaywall } from './steps/account-steps.js';
+import { failRequests } from './steps/fault-steps.js';
+import { getButton, getHeading, readText } from './steps/locators.js';
+import { openRecord } from './steps/record-steps.js';
 
 describe('the Paywall', () => {
     const server = useTestServer();
@@ -29,7 +29,7 @@ describe('the Paywall', () => {
 
         await page.getByText('Pro plan').waitFor();
         await page.getByText(/^Renews on/).waitFor();
-        expect(await loadAccount(user)).toMatchObject({ tier: 'pro' });
+        expect(await fetchUser(user)).toMatchObject({ tier: 'pro' });
     });
 
     it('shows Subscribe without scrolling on a small phone', async () => {
@@ -50,7 +50,7 @@ describe('the Paywall', () => {
         expect(await readText(page.getByText('Renews automatically'))).toContain('£4.99 a month');
         await getButton(page, 'Subscribe').click();
         await getHeading(page, 'You’re on Pro').waitFor();
-        const { proExpiresAt } = await loadAccount(user);
+        const { proExpiresAt } = await fetchUser(user);
         expect(Math.round((new Date(proExpiresAt) - server.clock.now()) / DAY_MS)).toBe(30);
     });
 
@@ -60,7 +60,7 @@ describe('the Paywall', () => {
         await getButton(page, 'Subscribe').click();
 
         expect(await readText(page.getByRole('alert'))).toBe('Cancelled. You haven’t been charged.');
-        expect(await loadAccount(user)).toMatchObject({ tier: 'free' });
+        expect(await fetchUser(user)).toMatchObject({ tier: 'free' });
     });
 
     it('explains a failed purchase, and lets the user try again', async () => {
@@ -92,7 +92,7 @@ describe('the Paywall', () => {
         await getButton(page, 'Restore purchases').click();
 
         await getHeading(page, 'You’re on Pro').waitFor();
-        expect(await loadAccount(user)).toMatchObject({ tier: 'pro' });
+        expect(await fetchUser(user)).toMatchObject({ tier: 'pro' });
     });
 
     it('says when there is nothing to restore', async () => {
@@ -106,7 +106,7 @@ describe('the Paywall', () => {
     it('names the expired link that will open again, and opens it on purchase', async () => {
         const user = await server.createUser('free');
         const record = await user.publishRecord({ title: 'Meter readings', items: [{ text: '048213' }] });
-        await server.advanceClock(((LIMITS.free.linkDays + 1) * DAY_MS) / SECOND_MS);
+        await server.advanceClock((LIMITS.free.linkDays + 1) * DAY_SEC);
         const page = await app.openApp({ server, user });
         await openRecord(page, record.title);
 

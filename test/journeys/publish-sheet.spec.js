@@ -5,8 +5,9 @@ import { describe, expect, it } from 'vitest';
 
 import { readDevEvents } from '../support/app-browser.js';
 import { createPhoto } from '../support/photos.js';
-import { getButton, getField, getRecordRows, readText } from './steps/account-steps.js';
 import { addNote, fetchRecord, getItemRow, publishRecord, sealRecord, takePhoto } from './steps/editor-steps.js';
+import { getButton, getField, readText } from './steps/locators.js';
+import { getRecordRows } from './steps/record-steps.js';
 import { useEditor } from './steps/use-editor.js';
 
 describe('the Publish sheet', () => {

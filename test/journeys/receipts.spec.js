@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import { getButton, getHeading, openRecord, readText, scrollToLastRow, USER_AGENTS } from './steps/account-steps.js';
+import { USER_AGENTS } from '../support/user-agents.js';
+import { getButton, getHeading, readText, scrollToLastRow } from './steps/locators.js';
+import { openRecord } from './steps/record-steps.js';
 
 const NOTE_ONLY = [{ text: 'Left at the door.' }];
 

@@ -7,16 +7,10 @@ import { readDevEvents } from '../support/app-browser.js';
 import { createPhoto } from '../support/photos.js';
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import {
-    failRequests,
-    getButton,
-    getHeading,
-    holdRequests,
-    openRecord,
-    readText,
-    readVerdict,
-} from './steps/account-steps.js';
 import { readItemNames } from './steps/editor-steps.js';
+import { failRequests, holdRequests } from './steps/fault-steps.js';
+import { getButton, getHeading, readText } from './steps/locators.js';
+import { openRecord, readVerdict } from './steps/record-steps.js';
 
 const CHECK_URL_PATTERN = '**/records/*/check';
 

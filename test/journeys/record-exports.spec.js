@@ -5,7 +5,9 @@ import { describe, expect, it } from 'vitest';
 
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import { failRequests, getButton, openRecord, readText, readVerdict } from './steps/account-steps.js';
+import { failRequests } from './steps/fault-steps.js';
+import { getButton, readText } from './steps/locators.js';
+import { openRecord, readVerdict } from './steps/record-steps.js';
 
 const PDF_BUTTON = 'Share PDF report';
 const ZIP_BUTTON = 'Share Originals and proof';

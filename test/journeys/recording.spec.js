@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 
 import { readMediaFixture } from '../support/media-fixtures.js';
 import { getItemCard, waitForVerdict } from '../viewer/viewer-steps.js';
-import { getButton, openRecord, readText } from './steps/account-steps.js';
 import {
     answerDialog,
     attachFiles,
@@ -14,6 +13,8 @@ import {
     recordVideo,
     recordVoice,
 } from './steps/editor-steps.js';
+import { getButton, readText } from './steps/locators.js';
+import { openRecord } from './steps/record-steps.js';
 import { useEditor } from './steps/use-editor.js';
 
 /** Returns a function that reads the seconds from the start of the page's MediaRecorder to its stop. */

@@ -1,18 +1,13 @@
 import { formatUtcDate } from '@waxmark/core';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { createEmail, signUp } from '../support/accounts.js';
 
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import {
-    createEmailAccount,
-    failRequests,
-    getButton,
-    getHeading,
-    getRecordRows,
-    readText,
-    scrollToLastRow,
-    signInWithPassword,
-} from './steps/account-steps.js';
+import { signInWithPassword } from './steps/account-steps.js';
+import { failRequests } from './steps/fault-steps.js';
+import { getButton, getHeading, readText, scrollToLastRow } from './steps/locators.js';
+import { getRecordRows } from './steps/record-steps.js';
 
 describe('the Records list', () => {
     const server = useTestServer();
@@ -53,12 +48,13 @@ describe('the Records list', () => {
     });
 
     it('offers another try, and does not claim that there are no records, when the list can’t be loaded', async () => {
-        const account = await createEmailAccount(server);
-        await account.client.createDraft('Pallet 4471');
+        const email = createEmail();
+        const user = await signUp(server, { email });
+        await user.createDraft('Pallet 4471');
         const page = await app.openApp({ server });
         const restoreList = await failRequests(page, `${server.url}/records*`);
 
-        await signInWithPassword(page, account);
+        await signInWithPassword(page, { email });
 
         await getHeading(page, 'Couldn’t load records').waitFor();
         expect(await getHeading(page, 'No records yet').count()).toBe(0);

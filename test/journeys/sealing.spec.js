@@ -5,7 +5,6 @@ import { describe, expect, it } from 'vitest';
 
 import { createPhoto } from '../support/photos.js';
 import { getBanner, getItemCard, submitPassword, waitForHeading, waitForVerdict } from '../viewer/viewer-steps.js';
-import { readText } from './steps/account-steps.js';
 import {
     addNote,
     attachFiles,
@@ -15,6 +14,7 @@ import {
     publishRecord,
     takePhoto,
 } from './steps/editor-steps.js';
+import { readText } from './steps/locators.js';
 import { useEditor } from './steps/use-editor.js';
 
 describe('a record made in the app, in the viewer', () => {

@@ -1,25 +1,20 @@
 import { describe, expect, it } from 'vitest';
+import { createEmail, signUp } from '../support/accounts.js';
 
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import {
-    createEmailAccount,
-    failRequests,
-    getButton,
-    getHeading,
-    getRecordRows,
-    openTab,
-    readText,
-    signInWithPassword,
-} from './steps/account-steps.js';
+import { openTab, signInWithPassword } from './steps/account-steps.js';
 import { attachFiles, createPhotoFile, startRecord } from './steps/editor-steps.js';
+import { failRequests } from './steps/fault-steps.js';
+import { getButton, getHeading, readText } from './steps/locators.js';
+import { getRecordRows } from './steps/record-steps.js';
 
 describe('Settings', () => {
     const server = useTestServer();
     const app = useAppBrowser();
 
     /** Leaves a draft whose photo cannot be uploaded, and returns the function that lets the upload through. */
-    async function leaveUploadWaiting(page, title) {
+    async function createPendingUpload(page, title) {
         const restoreUploads = await failRequests(page, '**/uploads/*');
         await startRecord(page, title);
         await attachFiles(page, [await createPhotoFile()]);
@@ -52,9 +47,10 @@ describe('Settings', () => {
     });
 
     it('warns of a waiting upload before signing out, and finishes it at the next sign-in', async () => {
-        const account = await createEmailAccount(server);
-        const page = await app.openApp({ server, user: account.client });
-        const restoreUploads = await leaveUploadWaiting(page, 'Pallet 4471');
+        const email = createEmail();
+        const user = await signUp(server, { email });
+        const page = await app.openApp({ server, user });
+        const restoreUploads = await createPendingUpload(page, 'Pallet 4471');
         await openTab(page, 'Settings');
 
         await getButton(page, 'Sign out').click();
@@ -64,7 +60,7 @@ describe('Settings', () => {
         await getButton(page, 'Sign out anyway').click();
         await getButton(page, 'Sign in').waitFor();
         await restoreUploads();
-        await signInWithPassword(page, account);
+        await signInWithPassword(page, { email });
 
         await expect.poll(() => readText(getRecordRows(page))).toContain('Uploaded, not sealed yet');
     });
@@ -98,18 +94,18 @@ describe('Settings', () => {
         it('leaves no draft, file or address on the phone', async () => {
             const client = await server.createUser('free');
             const page = await app.openApp({ server, user: client });
-            await leaveUploadWaiting(page, 'Pallet 4471');
-            const findStoredTraces = async () => {
+            await createPendingUpload(page, 'Pallet 4471');
+            const findStoredUserData = async () => {
                 const storage = JSON.stringify(await page.context().storageState({ indexedDB: true }));
                 return ['Pallet 4471', client.user.id, client.user.email].filter((text) => storage.includes(text));
             };
-            expect(await findStoredTraces()).toHaveLength(3);
+            expect(await findStoredUserData()).toHaveLength(3);
             await openConfirmation(page);
 
             await getButton(page, 'Delete everything').click();
 
             await getButton(page, 'Sign in').waitFor();
-            expect(await findStoredTraces()).toEqual([]);
+            expect(await findStoredUserData()).toEqual([]);
         });
 
         it('says that the account was not deleted when the server is unreachable', async () => {

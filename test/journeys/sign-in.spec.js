@@ -1,17 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { signUp } from '../support/accounts.js';
 
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import {
-    createEmailAccount,
-    failRequests,
-    getButton,
-    getField,
-    getHeading,
-    openTab,
-    readText,
-    signInWithPassword,
-} from './steps/account-steps.js';
+import { openTab, signInWithPassword } from './steps/account-steps.js';
+import { failRequests } from './steps/fault-steps.js';
+import { getButton, getField, getHeading, readText } from './steps/locators.js';
 
 describe('signing in', () => {
     const server = useTestServer();
@@ -48,18 +42,19 @@ describe('signing in', () => {
     });
 
     it('accepts an address as a phone keyboard types it, with a capital and a trailing space', async () => {
-        const { password } = await createEmailAccount(server, { email: 'typed@example.com' });
+        await signUp(server, { email: 'typed@example.com' });
         const page = await app.openApp({ server });
 
-        await signInWithPassword(page, { email: 'Typed@example.com ', password });
+        await signInWithPassword(page, { email: 'Typed@example.com ' });
         await openTab(page, 'Settings');
 
         expect(await readText(page.getByText('@example.com'))).toBe('typed@example.com');
     });
 
     it('stays signed in after the app restarts', async () => {
+        const { email } = (await signUp(server)).user;
         const page = await app.openApp({ server });
-        await signInWithPassword(page, await createEmailAccount(server));
+        await signInWithPassword(page, { email });
         await getHeading(page, 'No records yet').waitFor();
 
         await page.reload();
@@ -78,7 +73,7 @@ describe('signing in', () => {
     });
 
     it('shows an inline error for a wrong password', async () => {
-        const { email } = await createEmailAccount(server);
+        const { email } = (await signUp(server)).user;
         const page = await app.openApp({ server });
 
         await signInWithPassword(page, { email, password: 'not the password' });
@@ -87,14 +82,14 @@ describe('signing in', () => {
     });
 
     it('keeps the form filled while the server is unreachable, so that one tap signs in later', async () => {
-        const account = await createEmailAccount(server);
+        const { email } = (await signUp(server)).user;
         const page = await app.openApp({ server });
         const restoreServer = await failRequests(page, `${server.url}/**`);
 
-        await signInWithPassword(page, account);
+        await signInWithPassword(page, { email });
 
         expect(await readText(page.getByRole('alert'))).toBe('Sign-in failed, try again');
-        expect(await getField(page, 'E-mail').inputValue()).toBe(account.email);
+        expect(await getField(page, 'E-mail').inputValue()).toBe(email);
 
         await restoreServer();
         await getButton(page, 'Sign in').click();

@@ -1,20 +1,15 @@
 import { writeFile } from 'node:fs/promises';
 
-import { DAY_MS, LIMITS, SECOND_MS } from '@waxmark/core';
+import { LIMITS } from '@waxmark/core';
 import { renderScene } from '@waxmark/dev/server/seed.js';
 
-import {
-    failRequests,
-    getButton,
-    getHeading,
-    holdRequests,
-    openRecord,
-    readVerdict,
-    scrollToLastRow,
-    USER_AGENTS,
-} from '../journeys/steps/account-steps.js';
 import { getItemRows } from '../journeys/steps/editor-steps.js';
+import { failRequests, holdRequests } from '../journeys/steps/fault-steps.js';
+import { getButton, getHeading, scrollToLastRow } from '../journeys/steps/locators.js';
+import { openRecord, readVerdict } from '../journeys/steps/record-steps.js';
+import { DAY_SEC } from '../support/accounts.js';
 import { readMediaFixture } from '../support/media-fixtures.js';
+import { USER_AGENTS } from '../support/user-agents.js';
 
 const LONGEST_TITLE = 'Water damage to the ceiling and the north wall of the back bedroom, second visit';
 
@@ -151,7 +146,7 @@ async function captureFreeRecord({ server, appBrowser, saveScreenshots }) {
     await readVerdict(page);
     await saveScreenshots(page, 'app-detail-free');
 
-    await server.advanceClock(((LIMITS.free.linkDays + 1) * DAY_MS) / SECOND_MS);
+    await server.advanceClock((LIMITS.free.linkDays + 1) * DAY_SEC);
     await page.reload();
     await page.getByText('Expired', { exact: true }).waitFor();
     await waitForThumbnails(page, 1);

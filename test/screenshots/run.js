@@ -5,7 +5,7 @@ import path from 'node:path';
 import { buildViewer } from '@waxmark/viewer/build';
 
 import { startAppBrowser } from '../support/app-browser.js';
-import { launchChromium } from '../support/chromium.js';
+import { launchChromium, PHONE_VIEWPORT } from '../support/chromium.js';
 import { startTestServer } from '../support/test-server.js';
 import { captureAccountScenes } from './account-scenes.js';
 import { captureEditorScenes } from './editor-scenes.js';
@@ -13,10 +13,7 @@ import { captureWebScenes } from './web-scenes.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '..', '..', 'screenshots');
 const COLOR_SCHEMES = ['dark', 'light'];
-const PHONE_VIEWPORTS = [
-    { width: 320, height: 568 },
-    { width: 390, height: 844 },
-];
+const PHONE_VIEWPORTS = [{ width: 320, height: 568 }, PHONE_VIEWPORT];
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 // React Native measures its layout again a few frames after a resize.

@@ -1,18 +1,13 @@
-import {
-    createEmailAccount,
-    failRequests,
-    getButton,
-    getHeading,
-    holdRequests,
-    openPaywall,
-    openTab,
-} from '../journeys/steps/account-steps.js';
+import { openPaywall, openTab } from '../journeys/steps/account-steps.js';
 import { addNote, startRecord } from '../journeys/steps/editor-steps.js';
+import { failRequests, holdRequests } from '../journeys/steps/fault-steps.js';
+import { getButton, getHeading } from '../journeys/steps/locators.js';
+import { signUp } from '../support/accounts.js';
 import { setDevControls } from '../support/app-browser.js';
 
 export async function captureSettingsScenes({ server, appBrowser, saveScreenshots }) {
-    const { client } = await createEmailAccount(server, { email: 'flat.4b@example.com', displayName: 'Test account' });
-    const page = await appBrowser.openApp({ server, user: client });
+    const user = await signUp(server, { email: 'flat.4b@example.com', displayName: 'Test account' });
+    const page = await appBrowser.openApp({ server, user });
     await openTab(page, 'Settings');
     await saveScreenshots(page, 'app-settings-free');
 

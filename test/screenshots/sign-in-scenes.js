@@ -1,4 +1,5 @@
-import { getButton, getHeading, signInWithPassword, submitForm } from '../journeys/steps/account-steps.js';
+import { signInWithPassword, submitForm } from '../journeys/steps/account-steps.js';
+import { getButton, getHeading } from '../journeys/steps/locators.js';
 
 export async function captureSignInScenes({ server, appBrowser, saveScreenshots }) {
     const page = await appBrowser.openApp({ server });

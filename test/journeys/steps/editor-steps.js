@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 
 import { createPhoto } from '../../support/photos.js';
-import { getButton, getField, getHeading, readText } from './account-steps.js';
+import { getButton, getField, getHeading, readText } from './locators.js';
 
 /** A row's name is its number, kind, label, time, status and text. */
 export function getItemRows(page) {

@@ -1,3 +1,19 @@
+/** Holds back the page's requests to `urlPattern`, and returns the function that releases them. */
+export async function holdRequests(page, urlPattern) {
+    let releaseRequests;
+    const released = new Promise((resolve) => {
+        releaseRequests = resolve;
+    });
+    await page.route(urlPattern, (route) => released.then(() => route.continue()));
+    return releaseRequests;
+}
+
+/** Fails the page's requests to `urlPattern`, and returns the function that lets them through again. */
+export async function failRequests(page, urlPattern) {
+    await page.route(urlPattern, (route) => route.abort());
+    return () => page.unroute(urlPattern);
+}
+
 /** Flips one bit of the next file that the page uploads, as a faulty network would. */
 export function corruptNextUpload(page) {
     // Patched in the page, because Playwright's routes cannot read or replace a Blob body.
