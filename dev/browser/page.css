@@ -8,6 +8,16 @@ textarea {
     field-sizing: content;
 }
 
+/* A TextInput has no focus outline on a phone. The app's fields draw their own focus state. */
+#root :is(textarea, input:not([type='checkbox'])) {
+    outline: none;
+}
+
+/* React Native for Web ignores a Switch's thumbColor while it is on, and sets its own colour inline. */
+div:has(+ input[role='switch']) {
+    background-color: var(--onBanner) !important;
+}
+
 html.framed {
     --phone-width: 390px;
     --bezel-width: 10px;

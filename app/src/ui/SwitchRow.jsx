@@ -23,8 +23,6 @@ export function SwitchRow({ label, hint, value, onValueChange }) {
                 trackColor={{ false: colors.outline, true: colors.brand }}
                 ios_backgroundColor={colors.outline}
                 thumbColor={colors.onBanner}
-                // React Native for Web ignores thumbColor while the switch is on.
-                activeThumbColor={colors.onBanner}
                 onValueChange={onValueChange}
             />
         </View>

@@ -98,7 +98,5 @@ const useStyles = createThemedStyles((colors) => ({
         fontFamily: FONTS.regular,
         fontSize: 16,
         color: colors.text,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
 }));
