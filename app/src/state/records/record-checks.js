@@ -121,5 +121,5 @@ export function createRecordChecks({ api, draftStore, draftSync, recordsCache, s
             .map((draft) => ({ key: draft.id, run: () => runCheckTask(draft) }));
     }
 
-    return { checkRecord, listCheckTasks, removeFingerprint };
+    return { checkRecord, listCheckTasks, saveFingerprint, removeFingerprint };
 }
