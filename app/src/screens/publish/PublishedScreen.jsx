@@ -25,7 +25,8 @@ const CHECK_FAILURES = {
     tampered: {
         icon: faTriangleExclamation,
         title: 'Don’t share this link',
-        message: 'What the server holds doesn’t match what you sent. Open the record to see what differs.',
+        message:
+            'What the server holds doesn’t match what you sent. Open the record to see what differs and to recover your originals.',
     },
 };
 

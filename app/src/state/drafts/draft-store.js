@@ -18,6 +18,7 @@ export async function loadDraftStore({ storage, device }) {
     const getDraft = (recordId) => store.getState().drafts[recordId];
     const getItem = (itemId) => store.getState().items[itemId];
     const listItems = (recordId) => selectDraftItems(store.getState(), recordId);
+    const listAllItems = () => Object.values(store.getState().items);
 
     /** Adds or replaces `drafts` and `items`, and drops the entities with `droppedIds`, in one state change. */
     function applyChanges({ drafts = [], items = [], droppedIds = [] }) {
@@ -44,7 +45,9 @@ export async function loadDraftStore({ storage, device }) {
     /** Deletes the files of `droppedItems`. Rows go first, because the next launch deletes a file that has no row. */
     async function deleteFiles(droppedItems) {
         await saveIfPossible();
-        for (const { fileName, sourceUri } of droppedItems) {
+        // A kill while an item moves to another draft under a new id leaves two rows that name one file.
+        const isFileInUse = ({ fileName }) => fileName && listAllItems().some((item) => item.fileName === fileName);
+        for (const { fileName, sourceUri } of droppedItems.filter((item) => !isFileInUse(item))) {
             if (fileName) {
                 await device.files.deleteFile(fileName);
             } else if (sourceUri) {
@@ -61,7 +64,7 @@ export async function loadDraftStore({ storage, device }) {
         getItem,
         listItems,
         listDrafts: () => Object.values(store.getState().drafts),
-        listAllItems: () => Object.values(store.getState().items),
+        listAllItems,
         applyChanges,
         save,
         saveIfPossible,

@@ -2,6 +2,7 @@ import { AppError } from '../../app-error.js';
 import { StorageFullError } from '../../device/device-errors.js';
 import { ignoreNotFound } from '../../network/request-error.js';
 import { CHECK_INCONCLUSIVE } from './record-checks.js';
+import { listRecoverableItems, recoverFiles } from './recover-files.js';
 
 const EXPORT_FORMATS = {
     zip: { baseName: 'evidence', mimeType: 'application/zip' },
@@ -18,7 +19,8 @@ const DOWNLOAD_FAILED = {
 export function createRecordActions({ api, device, draftStore, recordsCache, recordChecks }) {
     async function checkRecord(recordId) {
         const url = recordsCache.findCachedRecord(recordId)?.url ?? (await api.getRecord(recordId)).url;
-        return recordChecks.checkRecord(recordId, url);
+        const result = await recordChecks.checkRecord(recordId, url);
+        return { ...result, hasLocalFiles: listRecoverableItems(draftStore, recordId).length > 0 };
     }
 
     /** Opens the share sheet for the record's `zip` or `pdf`. A download address comes only from a fresh check. */
@@ -44,5 +46,10 @@ export function createRecordActions({ api, device, draftStore, recordsCache, rec
         await device.sharing.deleteDownloads();
     }
 
-    return { checkRecord, shareExport, deleteRecord };
+    return {
+        checkRecord,
+        shareExport,
+        deleteRecord,
+        recoverFiles: (recordId) => recoverFiles({ draftStore, recordChecks, device }, recordId),
+    };
 }
