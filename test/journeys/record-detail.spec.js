@@ -7,7 +7,7 @@ import { readDevEvents } from '../support/app-browser.js';
 import { createPhoto } from '../support/photos.js';
 import { useAppBrowser } from '../support/use-app-browser.js';
 import { useTestServer } from '../support/use-test-server.js';
-import { readItemNames } from './steps/editor-steps.js';
+import { readItemNames, sealRecord, sealTamperedRecord, startRecord, takePhoto } from './steps/editor-steps.js';
 import { failRequests, holdRequests } from './steps/fault-steps.js';
 import { getButton, getHeading, readText } from './steps/locators.js';
 import { openRecord, readVerdict } from './steps/record-steps.js';
@@ -32,6 +32,21 @@ describe('Record Detail', () => {
         expect(await readVerdict(page)).toBe('SEALED');
         return { record, page };
     }
+
+    it('seals the phone’s originals again after a record was tampered with before its first check', async () => {
+        const user = await server.createUser('free');
+        const page = await app.openApp({ server, user });
+        await startRecord(page);
+        await takePhoto(page);
+        await sealTamperedRecord(page, { server, user });
+
+        await getButton(page, 'View record').click();
+        await getButton(page, 'Move them to a new draft').click();
+        await getButton(page, 'Publish').click();
+        await sealRecord(page);
+
+        expect(await readVerdict(page)).toBe('SEALED');
+    });
 
     describe('verdict', () => {
         it('lists the items in order, each with its label', async () => {

@@ -1,7 +1,12 @@
 // Scenes of the Publish sheet and the screens after it. editor-scenes.js sets their order.
-import { writeFile } from 'node:fs/promises';
-
-import { addNote, fetchRecord, sealRecord, startRecord, takePhoto } from '../journeys/steps/editor-steps.js';
+import {
+    addNote,
+    fetchRecord,
+    sealRecord,
+    sealTamperedRecord,
+    startRecord,
+    takePhoto,
+} from '../journeys/steps/editor-steps.js';
 import { failRequests, holdRequests } from '../journeys/steps/fault-steps.js';
 import { getButton, getField, getHeading } from '../journeys/steps/locators.js';
 
@@ -33,19 +38,11 @@ export async function captureProPublish({ page, saveScene }) {
 export async function captureTamperedPublish({ page, server, user, saveScene }) {
     await startRecord(page);
     await takePhoto(page);
-    await page.route(
-        '**/check',
-        async (route) => {
-            const [photo] = (await fetchRecord(user)).items;
-            await writeFile((await server.getStoredPaths(photo.id)).original, 'replaced');
-            await route.continue();
-        },
-        { times: 1 },
-    );
-    await getButton(page, 'Publish').click();
-    await getButton(page, 'Seal record').click();
-    await getHeading(page, 'Don’t share this link').waitFor();
+    await sealTamperedRecord(page, { server, user });
     await saveScene('publish-tampered');
+    await getButton(page, 'View record').click();
+    await getButton(page, 'Move them to a new draft').waitFor();
+    await saveScene('detail-recoverable');
 }
 
 export async function captureRepeatedPublish({ page, user, saveScene }) {

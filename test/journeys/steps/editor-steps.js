@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { randomBytes } from 'node:crypto';
 
 import sharp from 'sharp';
@@ -123,4 +125,20 @@ export async function publishRecord(page, options) {
 export async function fetchRecord(user) {
     const { records } = await user.requestOk('GET', '/records');
     return user.requestOk('GET', `/records/${records[0].id}`);
+}
+
+/** Publishes the open draft, and replaces its first stored file just before the app's own check. */
+export async function sealTamperedRecord(page, { server, user }) {
+    await page.route(
+        '**/check',
+        async (route) => {
+            const [photo] = (await fetchRecord(user)).items;
+            await writeFile((await server.getStoredPaths(photo.id)).original, 'replaced');
+            await route.continue();
+        },
+        { times: 1 },
+    );
+    await getButton(page, 'Publish').click();
+    await getButton(page, 'Seal record').click();
+    await getHeading(page, 'Don’t share this link').waitFor();
 }

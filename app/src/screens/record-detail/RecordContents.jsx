@@ -14,6 +14,7 @@ import { CheckNotice } from './CheckNotice.jsx';
 import { ExpiredLinkCard } from './ExpiredLinkCard.jsx';
 import { ExportButtons } from './ExportButtons.jsx';
 import { ReceiptsSummary } from './ReceiptsSummary.jsx';
+import { RecoverFilesNotice } from './RecoverFilesNotice.jsx';
 import { WithheldItem } from './WithheldItem.jsx';
 
 const MAX_SKELETON_ROW_COUNT = 3;
@@ -58,6 +59,7 @@ export function RecordContents({ record, onRefresh }) {
                 </Text>
             </View>
             <CheckNotice verdict={verdict} check={check} />
+            {verdict === 'tampered' && result.hasLocalFiles && <RecoverFilesNotice recordId={record.id} />}
             {record.status === 'expired' ? (
                 <ExpiredLinkCard record={record} verdict={verdict} sealHash={sealHash} />
             ) : (
