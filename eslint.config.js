@@ -67,7 +67,7 @@ export default defineConfig([
     // Callbacks passed to Playwright's page.evaluate run in the browser.
     { files: ['{test,bench}/**/*.js'], languageOptions: { globals: globals.browser } },
     {
-        files: ['app/**/*.spec.{js,jsx}', 'test/app/**/*.{js,jsx}', 'test/native/native-mocks.js'],
+        files: ['app/**/*.spec.{js,jsx}', 'test/app/**/*.{js,jsx}'],
         languageOptions: { globals: globals.jest },
     },
     ...PRODUCT_WORKSPACES.map(restrictImports),
