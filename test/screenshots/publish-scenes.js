@@ -43,6 +43,7 @@ export async function captureTamperedPublish({ page, server, user, saveScene }) 
     await getButton(page, 'View record').click();
     await getButton(page, 'Move them to a new draft').waitFor();
     await saveScene('detail-recoverable');
+    await getButton(page, 'Back').click();
 }
 
 export async function captureRepeatedPublish({ page, user, saveScene }) {
